@@ -1,0 +1,11 @@
+// The engine's public interface, for scripts and tests. Screens import the module they need.
+export { lunarToSolar } from './calendar/lunar';
+export { parseTypedDate } from './input/typedDate';
+export { parseTypedTime } from './input/typedTime';
+export { offsetsAt } from './places/offsets';
+export { findPlaces, searchPlaces } from './places/places';
+export { sajuChart } from './saju/chart';
+export { fourPillars } from './saju/pillars';
+export { SAJU_KINDS, sajuReading } from './saju/readings/sajuReading';
+export { fortuneScore } from './score/fortuneScore';
+export { natalSigns } from './sky/natalSigns';

@@ -1,0 +1,42 @@
+// Saju months and years on the reader's calendar, where a term day belongs to the new month.
+import { checkOffset } from '../calendar/birthMoment';
+import { addDays, clockAt, coveredDayNumber, DAY_SEC } from '../calendar/dates';
+import { firstTermOfYear, termAt, termInstant, termKey, yearOfTerm } from '../calendar/solarTerms';
+import { pillarOfTerm, pillarOfYear } from './cycle';
+
+/** `offset` is minutes from UTC or, where summer time applies, a function of the instant. */
+export function readerCalendar(offset) {
+  const offsetAt = typeof offset === 'function' ? offset : () => offset;
+  checkOffset(offsetAt(0));
+
+  function opening(term) {
+    const instant = termInstant(term);
+    return { key: termKey(term), ...clockAt(instant, offsetAt(instant)) };
+  }
+
+  function span(firstTerm, terms) {
+    const start = opening(firstTerm);
+    const end = opening(firstTerm + terms);
+    return { start, end, lastDate: addDays(end.date, -1) };
+  }
+
+  function termOn(date) {
+    const term = termAt((coveredDayNumber(date) + 2) * DAY_SEC);
+    return opening(term).date <= date ? term : term - 1;
+  }
+
+  const month = (term) => ({
+    pillar: pillarOfTerm(term),
+    year: yearOfTerm(term),
+    ...span(term, 1),
+  });
+
+  return {
+    monthOn: (date) => month(termOn(date)),
+    yearOn(date) {
+      const year = yearOfTerm(termOn(date));
+      return { pillar: pillarOfYear(year), year, ...span(firstTermOfYear(year), 12) };
+    },
+    monthsOf: (year) => Array.from({ length: 12 }, (_, at) => month(firstTermOfYear(year) + at)),
+  };
+}

@@ -1,0 +1,84 @@
+import actions from '../../../Content/saju/daily/actions.json';
+import contactTexts from '../../../Content/saju/daily/contacts.json';
+import money from '../../../Content/saju/daily/money.json';
+import people from '../../../Content/saju/daily/people.json';
+import themes from '../../../Content/saju/daily/themes.json';
+import undertones from '../../../Content/saju/daily/undertones.json';
+import work from '../../../Content/saju/daily/work.json';
+import { sentences } from '../../text/phrases';
+import { termName } from '../names';
+import { bestHours, breathingFor, colourFor } from './dailyGuide';
+import { dailyGlance } from './dailyGlance';
+import {
+  areaReason,
+  contactEntry,
+  godReason,
+  moneyReason,
+  passingContactReason,
+  toneReason,
+} from './reasons';
+
+export function dailyReading(chart, profile, date) {
+  const { influence: today, day, pick, ...glance } = dailyGlance(chart, profile, date);
+  const { pillar } = today;
+  const area = (pack, name) => pick((step) => pack[step.stemGod][step[name].verdict]);
+
+  return {
+    ...glance,
+    pillar,
+    tone: today.tone,
+    sections: [
+      {
+        id: 'theme',
+        title: 'The day’s theme',
+        text: sentences(
+          pick((step) => themes[step.stemGod][step.tone]),
+          glance.scoreNote,
+        ),
+        why: sentences(godReason(chart, pillar.stem), toneReason(chart, today, 'day')),
+      },
+      {
+        id: 'undertone',
+        title: 'The undertone',
+        text: pick((step) => undertones[step.branchGod]),
+        why: godReason(chart, pillar.branch),
+      },
+      {
+        id: 'contacts',
+        title: 'Where it touches you',
+        text: pick((step) => contactEntry(contactTexts, step.contacts[0])),
+        why: passingContactReason(chart, pillar, today.contacts[0]),
+      },
+      {
+        id: 'work',
+        title: 'Work',
+        verdict: today.work.verdict,
+        text: area(work, 'work'),
+        why: areaReason(chart, today, 'work', pillar.stem, 'day'),
+      },
+      {
+        id: 'money',
+        title: 'Money',
+        verdict: today.money.verdict,
+        text: area(money, 'money'),
+        why: moneyReason(chart, today, pillar.stem, 'day'),
+      },
+      {
+        id: 'people',
+        title: 'People',
+        verdict: today.people.verdict,
+        text: area(people, 'people'),
+        why: areaReason(chart, today, 'people', pillar.stem, 'day'),
+      },
+      {
+        id: 'action',
+        title: 'One thing to do',
+        text: pick((step) => actions[step.stemGod]),
+        why: `A small use for ${pillar.stem.hanja}, your ${termName('god', today.stemGod)}.`,
+      },
+    ],
+    bestHours: bestHours(chart, pillar),
+    colour: colourFor(chart, pillar, day),
+    breathing: breathingFor(today),
+  };
+}

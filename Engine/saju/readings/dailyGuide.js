@@ -1,0 +1,61 @@
+// The Daily reading's small suggestions: best hours, a colour and a breathing pattern.
+import colours from '../../../Content/saju/daily/colours.json';
+import { timeOfMinutes } from '../../calendar/dates';
+import { listed } from '../../text/phrases';
+import { CONTACT_LEANS, kindsBetween } from '../contacts';
+import { BRANCHES } from '../cycle';
+import { elementName, termName } from '../names';
+import { rolePoints } from '../roles';
+import { rolePhrase, tonePhrase, withElement } from './reasons';
+import { variantAt } from './rotation';
+
+/** 辰 to 亥: 07:00 to 23:00. */
+const WAKING_BRANCHES = BRANCHES.slice(4);
+const JOINING_BONUS = 3;
+
+export function bestHours(chart, { branch: dayBranch }) {
+  const joins = (branch) => kindsBetween(branch, dayBranch).some((kind) => CONTACT_LEANS[kind] > 0);
+  const worth = (branch) => rolePoints(chart.roles, branch) + (joins(branch) ? JOINING_BONUS : 0);
+  const best = WAKING_BRANCHES.filter(
+    (branch) => !kindsBetween(branch, dayBranch).includes('clash'),
+  )
+    .sort((a, b) => worth(b) - worth(a))
+    .slice(0, 2)
+    .sort((a, b) => a.index - b.index);
+  const reasons = best.map(
+    (branch) =>
+      `${withElement(branch)} is ${rolePhrase(chart, branch.element)}` +
+      (joins(branch) ? ` that joins the day’s ${dayBranch.hanja}` : ''),
+  );
+  return {
+    spans: best.map(({ index }) => ({
+      from: timeOfMinutes((index * 2 - 1) * 60),
+      to: timeOfMinutes((index * 2 + 1) * 60),
+    })),
+    why: `${listed(reasons)}.`,
+  };
+}
+
+/** The helpful element's colour, or the ally's when the day already brings the helpful one. */
+export function colourFor(chart, { stem, branch }, day) {
+  const { element: helpful, ally } = chart.helpful;
+  const isSupplied = stem.element === helpful || branch.element === helpful;
+  const element = isSupplied ? ally : helpful;
+  return {
+    ...variantAt(colours[element], day),
+    why: isSupplied
+      ? `The day brings your helpful ${elementName(helpful)}, so add its ally, ${elementName(ally)}.`
+      : `The day lacks ${elementName(helpful)}, your helpful element.`,
+  };
+}
+
+export function breathingFor({ tone, contacts: [contact] }) {
+  if (tone === 'slow') {
+    return { pattern: '4-7-8', why: 'A long breath out unwinds a slower day.' };
+  }
+  if (contact && CONTACT_LEANS[contact.kind] < 0) {
+    const name = termName('contact', contact.kind);
+    return { pattern: 'box', why: `An even count steadies the day’s ${name}.` };
+  }
+  return { pattern: 'calm', why: `A light rhythm suits ${tonePhrase(tone, 'day')}.` };
+}

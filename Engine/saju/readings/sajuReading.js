@@ -1,0 +1,30 @@
+import { coveredDayNumber } from '../../calendar/dates';
+import { sajuChart } from '../chart';
+import { readerCalendar } from '../periods';
+import { dailyReading } from './daily';
+import { destinyReading } from './destiny';
+import { monthlyReading } from './monthly';
+import { wealthReading } from './wealth';
+import { yearlyReading } from './yearly';
+
+// Called through arrows, so that a kind's text packs load only when it is first read.
+const WRITERS = {
+  destiny: (...facts) => destinyReading(...facts),
+  yearly: (...facts) => yearlyReading(...facts),
+  monthly: (...facts) => monthlyReading(...facts),
+  daily: (...facts) => dailyReading(...facts),
+  wealth: (...facts) => wealthReading(...facts),
+};
+
+export const SAJU_KINDS = Object.keys(WRITERS);
+
+/** `readerOffsetMin` dates the solar terms; it defaults to the birthplace's. */
+export function sajuReading(kind, profile, date, readerOffsetMin) {
+  if (!SAJU_KINDS.includes(kind)) {
+    throw new RangeError(`A reading's kind is one of ${SAJU_KINDS.join(', ')}, not ${kind}.`);
+  }
+  coveredDayNumber(date);
+  const chart = sajuChart(profile);
+  const calendar = readerCalendar(readerOffsetMin ?? profile.utcOffsetMin);
+  return WRITERS[kind](chart, profile, date, calendar);
+}

@@ -1,0 +1,53 @@
+// Strength and the helpful element in words, for the Destiny reading and the chart's detail.
+import { listed, sentences } from '../../text/phrases';
+import { elementOfGroup } from '../gods';
+import { elementName, termName } from '../names';
+
+const IMBALANCES = {
+  heavyOfficer: ['officer', 'presses on you most', 'turns that into support'],
+  heavyOutput: ['output', 'takes the most out of you', 'refills you'],
+  heavyWealth: ['wealth', 'is the most to carry', 'shares the load'],
+  heavyResource: ['resource', 'feeds you more than you can use', 'keeps it in check'],
+  heavyPeer: ['peer', 'is plentiful', 'gives it shape'],
+  heavyPeerNoOfficer: ['peer', 'is plentiful', 'gives it an outlet'],
+};
+
+const levelWord = (level) => termName('strength', level).toLowerCase();
+const hanjaOf = (characters) => listed([...new Set(characters)].map(({ hanja }) => hanja));
+
+export function strengthReason({ dayMaster, pillars, strength }) {
+  const { backers, inSeason, score, level, isApproximate } = strength;
+  const month = pillars.month.branch.hanja;
+  const season = inSeason
+    ? `the month ${month} backs it`
+    : `the month ${month} ${backers.season.length ? 'gives it only a small root' : 'does not back it'}`;
+  const roots = backers.roots.length
+    ? `it draws on ${hanjaOf(backers.roots)} below`
+    : 'no other branch roots it';
+  const allies = backers.allies.length
+    ? `${hanjaOf(backers.allies)} can help from the stems`
+    : 'it has no ally in the stems';
+  return `Your day master ${dayMaster.hanja} is ${levelWord(level)} (${isApproximate ? 'about ' : ''}${score} of 100): ${season}, ${roots}, and ${allies}.`;
+}
+
+export function helpfulReason({ dayMaster, pillars, helpful }) {
+  const [group, burden, relief] = IMBALANCES[helpful.imbalance];
+  const { element, remedy, climate } = helpful;
+  const season = climate?.key === 'hot' ? 'midsummer' : 'midwinter';
+  return sentences(
+    `${elementName(elementOfGroup(dayMaster, group))} ${burden}, and ${elementName(remedy)} ${relief}.`,
+    climate &&
+      `The ${season} climate of ${pillars.month.branch.hanja} raises ${elementName(climate.element)}.`,
+    `So ${elementName(element)} is your helpful element.`,
+  );
+}
+
+/** Plain words on how sure the level is, or an empty string. */
+export function strengthDoubts({ strength: { level, neighbour, isApproximate } }) {
+  return sentences(
+    neighbour &&
+      `This is a borderline call between ${levelWord(level)} and ${levelWord(neighbour)}, and another reader might choose the second.`,
+    level === 'balanced' && 'With a chart this even, no element helps or hinders you by much.',
+    isApproximate && 'Without a birth time your strength is approximate.',
+  );
+}

@@ -1,0 +1,96 @@
+import texts from '../../../Content/saju/wealth.json';
+import { listed, paragraphs, sentences } from '../../text/phrases';
+import { pillarOfYear } from '../cycle';
+import { elementOfGroup, godOf, groupOf } from '../gods';
+import { cycleOn } from '../luck';
+import { elementName, termName } from '../names';
+import { knownPositions } from '../pillars';
+import { pillarPoints } from '../roles';
+import { broadLevel } from '../strength';
+import { ROLE_POINTS } from '../weights';
+import { rolePhrase } from './reasons';
+
+const HEAVY_SHARE = 22;
+const YEARS_AHEAD = 12;
+
+function earningSection(chart, wealthElement) {
+  const { dayMaster, pillars } = chart;
+  const characters = [
+    ...new Set(knownPositions(pillars).flatMap((at) => [pillars[at].stem, pillars[at].branch])),
+  ];
+  const ofGroup = (group) => characters.filter((one) => groupOf(dayMaster, one) === group);
+  const gods = new Set(ofGroup('wealth').map((one) => godOf(dayMaster, one)));
+  const kind = gods.size === 2 ? 'both' : ([...gods][0]?.replace('Wealth', '') ?? 'none');
+  const shown = (group) => {
+    const found = ofGroup(group).map(({ hanja }) => hanja);
+    return `${termName('group', group)}: ${found.length ? listed(found) : 'none in view'}.`;
+  };
+  return {
+    id: 'money',
+    kind,
+    title: 'Earning',
+    text: texts.earning[kind][ofGroup('output').length ? 'withOutput' : 'withoutOutput'],
+    why: `For your ${dayMaster.hanja}, wealth is ${elementName(wealthElement)}. ${shown('wealth')} ${shown('output')}`,
+  };
+}
+
+function timingSection(chart, wealthElement, date, thisYear) {
+  const points = ROLE_POINTS[chart.roles[wealthElement]];
+  const groups = points < 0 ? ['peer', 'resource'] : ['wealth', 'output'];
+  const isFavourable = (pillar) =>
+    pillarPoints(chart.roles, pillar) > 0 &&
+    [pillar.stem, pillar.branch].some((one) => groups.includes(groupOf(chart.dayMaster, one)));
+
+  const cycles = chart.luck.cycles
+    .slice(cycleOn(chart, date)?.index ?? 0)
+    .filter(({ pillar }) => isFavourable(pillar))
+    .slice(0, 3);
+  const years = Array.from({ length: YEARS_AHEAD }, (_, ahead) => thisYear + ahead)
+    .filter((year) => isFavourable(pillarOfYear(year)))
+    .slice(0, 4);
+  const about = chart.luck.isApproximate ? 'about ' : '';
+  const ages = listed(cycles.map(({ startAge }) => `${startAge}`));
+  const pillars = [...cycles.map(({ pillar }) => pillar), ...years.map(pillarOfYear)];
+  const brought = groups.map((group) => elementName(elementOfGroup(chart.dayMaster, group)));
+  return {
+    id: 'cycles',
+    title: 'Favourable times',
+    text: paragraphs(
+      texts.timing[['costs', 'neutral', 'helps'][Math.sign(points) + 1]],
+      sentences(
+        cycles.length > 0 &&
+          `Of your ten-year cycles from now on, look to the ${cycles.length > 1 ? 'ones' : 'one'} from ${about}age ${ages}.`,
+        years.length > 0
+          ? `The nearest such ${years.length > 1 ? 'years are' : 'year is'} ${listed(years)}, counted from early February.`
+          : 'None of the next twelve years stands out for this, so your habits count for more than timing.',
+      ),
+    ),
+    why: sentences(
+      `${elementName(wealthElement)} is ${rolePhrase(chart, wealthElement)} for your ${chart.dayMaster.hanja}.`,
+      pillars.length > 0 &&
+        `${brought.join(' or ')} comes, and helps, with ${listed([...new Set(pillars)].map(({ hanja }) => hanja))}.`,
+    ),
+  };
+}
+
+export function wealthReading(chart, profile, date, calendar) {
+  const { dayMaster, balance, strength } = chart;
+  const element = elementOfGroup(dayMaster, 'wealth');
+  const { kind, ...earning } = earningSection(chart, element);
+  const level = termName('strength', strength.level).toLowerCase();
+  return {
+    headline: texts.headlines[kind],
+    sections: [
+      earning,
+      {
+        id: 'keeping',
+        title: 'Keeping',
+        text: texts.keeping[broadLevel(strength)][
+          balance[element] >= HEAVY_SHARE ? 'heavy' : 'light'
+        ],
+        why: `Your day master ${dayMaster.hanja} is ${strength.isApproximate ? 'roughly ' : ''}${level}, and ${elementName(element)} is ${balance[element]}% of your chart.`,
+      },
+      timingSection(chart, element, date, calendar.yearOn(date).year),
+    ],
+  };
+}

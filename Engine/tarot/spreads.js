@@ -1,0 +1,25 @@
+import { addMonths, monthOf } from '../calendar/dates';
+import { monthAndYear } from '../calendar/dateWords';
+
+export const DECK_SIZE = 78;
+export const TOPICS = ['love', 'wealth', 'career', 'relationships', 'wellness'];
+export const SPREAD_SIZES = { daily: 1, weekly: 3, yearly: 12 };
+
+const REVERSED_CHANCE = 0.3;
+const POSITIONS = { daily: ['The day'], weekly: ['Early week', 'Midweek', 'Week’s end'] };
+
+/** A yearly spread has a card for each month, from the month of the draw. */
+export const positionName = ({ spread, date }, index) =>
+  POSITIONS[spread]?.[index] ?? monthAndYear(addMonths(monthOf(date), index));
+
+/** A Fisher–Yates shuffle, dealt face down. `random` gives numbers from 0 up to 1. */
+export function dealSpread(spread, random) {
+  const deck = Array.from({ length: DECK_SIZE }, (_, cardId) => cardId);
+  for (let last = DECK_SIZE - 1; last > 0; last--) {
+    const other = Math.floor(random() * (last + 1));
+    [deck[last], deck[other]] = [deck[other], deck[last]];
+  }
+  return deck
+    .slice(0, SPREAD_SIZES[spread])
+    .map((cardId) => ({ cardId, reversed: random() < REVERSED_CHANCE, revealed: false }));
+}

@@ -1,0 +1,17 @@
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** "a", "a and b", "a, b and c" */
+export const listed = (items) =>
+  items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+
+/** "1 entry", "2 entries" */
+export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** "+5", "0", "−3" */
+export const signed = (number) => (number > 0 ? `+${number}` : `${number}`.replace('-', '−'));
+
+/** "10,000" */
+export const grouped = (number) => `${number}`.replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const sentences = (...parts) => parts.filter(Boolean).join(' ');
+export const paragraphs = (...parts) => parts.filter(Boolean).join('\n\n');

@@ -1,0 +1,61 @@
+// Prints Saju readings, for whoever edits their text. Run it with no arguments for its usage.
+import { parseArgs } from 'node:util';
+import { localDate } from '../Device/clock';
+import { dateFromParts, datesFrom } from '../Engine/calendar/dates';
+import { parseTypedDate } from '../Engine/input/typedDate';
+import { findPlaces, placeLabel } from '../Engine/places/places';
+import { birthOffsets, readBirthDate, readBirthTime } from '../Engine/profile/typedBirth';
+import { fourPillars } from '../Engine/saju/pillars';
+import { SAJU_KINDS, sajuReading } from '../Engine/saju/readings/sajuReading';
+
+const USAGE = `npm run reading -- <${SAJU_KINDS.join('|')}> --birth 1992-06-18
+  [--time 07:20] [--place Seoul] [--sex f|m] [--lunar] [--leap] [--date <today>] [--days 1]`;
+
+const OPTIONS = {
+  birth: { type: 'string' },
+  time: { type: 'string', default: '' },
+  place: { type: 'string', default: 'Seoul' },
+  sex: { type: 'string', default: 'f' },
+  lunar: { type: 'boolean', default: false },
+  leap: { type: 'boolean', default: false },
+  date: { type: 'string', default: localDate() },
+  days: { type: 'string', default: '1' },
+};
+
+function profileOf({ birth, time, place: placeText, sex, lunar, leap }) {
+  const calendar = lunar ? 'lunar' : 'solar';
+  const { birthDate } = readBirthDate({ dateText: birth, calendar, leap }, localDate());
+  const birthTime = readBirthTime({ timeText: time });
+  const [place] = findPlaces(placeText);
+  if (!place) throw new RangeError(`No town matches "${placeText}".`);
+  const [utcOffsetMin] = birthOffsets(place, birthDate, birthTime);
+  return { ...place, id: 'editor', birthDate, birthTime, utcOffsetMin, sex: sex[0]?.toLowerCase() };
+}
+
+function print(kind, profile, date) {
+  const reading = sajuReading(kind, profile, date);
+  console.log(`\n# ${date}: ${reading.headline}`);
+  if (reading.tagline) console.log(reading.tagline);
+  const cycles = (reading.cycles ?? []).map((cycle) => ({ ...cycle, title: cycle.span }));
+  for (const { title, text, why } of [...reading.sections, ...cycles]) {
+    console.log(`\n## ${title}\n${text}\n   Why: ${why}`);
+  }
+  if (kind !== 'daily') return;
+  const hours = reading.bestHours.spans.map(({ from, to }) => `${from}–${to}`).join(', ');
+  console.log(
+    `\n${hours} · ${reading.colour.name} · ${reading.breathing.pattern}\n${reading.question}`,
+  );
+}
+
+try {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  if (!values.birth) throw new RangeError(USAGE);
+  const profile = profileOf(values);
+  const pillars = Object.values(fourPillars(profile)).map((pillar) => pillar?.hanja ?? '—');
+  console.log(`${profile.birthDate}, ${placeLabel(profile)}: ${pillars.join(' ')}`);
+  const first = dateFromParts(parseTypedDate(values.date));
+  for (const date of datesFrom(first, Number(values.days))) print(positionals[0], profile, date);
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,167 @@
+import fc from 'fast-check';
+import { lunarToSolar, parseTypedDate, parseTypedTime } from '../../Engine';
+import { addMonths, dateOfDay, dayNumber, weekdayOf } from '../../Engine/calendar/dates';
+import { parseTypedNumber } from '../../Engine/input/typedNumber';
+import { readBirthDate } from '../../Engine/profile/typedBirth';
+import { isoAt } from '../support/births';
+
+test('day numbers agree with Date on every day of 1929–2200', () => {
+  const wrong = [];
+  for (let day = -14975; day < 84000; day++) {
+    const date = isoAt(day * 86400000).slice(0, 10);
+    const isRight =
+      dateOfDay(day) === date &&
+      dayNumber(date) === day &&
+      weekdayOf(date) === new Date(date).getUTCDay();
+    if (!isRight) wrong.push(date);
+  }
+  expect(wrong).toEqual([]);
+});
+
+test('months step across years', () => {
+  expect([addMonths('2027-01', -1), addMonths('2027-01', 23)]).toEqual(['2026-12', '2028-12']);
+});
+
+test.each([
+  '1992-06-18',
+  '1992.6.18',
+  '1992/06/18',
+  '19920618',
+  ' 1992 6 18 ',
+  '1992. 6. 18.',
+  '1992년 6월 18일',
+  '1992년 6월 18일 (목)',
+  '1992년 6월 18일생'.normalize('NFD'),
+  '１９９２－０６－１８',
+  '1992–06–18',
+  '18/06/1992',
+  '06/18/1992',
+  '18061992',
+  '18 June 1992',
+  'JUNE 18TH, 1992',
+  'Thursday, 18th of June 1992',
+  '18-Jun-1992',
+])('%j is 18 June 1992', (typed) => {
+  expect(parseTypedDate(typed)).toEqual({ year: 1992, month: 6, day: 18 });
+});
+
+test.each([
+  ['06/07/1992', /ambiguous.*6 July or 7 June/],
+  ['06071992', /ambiguous/],
+  ['920618', /year in full/],
+  ['18/06/92', /year in full/],
+  ['1992-06', /year, month and day/],
+  ['1992618', /year, month and day/],
+  ['yesterday', /year, month and day/],
+  ['1992-02-30', /no day 30/],
+  ['1929-12-31', /1930/],
+  ['0992-06-18', /1930/],
+  ['2027-01-07', /future/],
+  ['', /Enter/],
+  ['9'.repeat(1e6), /too long/],
+])('a birth date that cannot be read says why (%#)', (dateText, cause) => {
+  expect(() => readBirthDate({ dateText, calendar: 'solar' }, '2027-01-06')).toThrow(cause);
+});
+
+test.each([
+  [
+    '07:20',
+    [
+      '7:20',
+      '0720',
+      '720',
+      '7:20 am',
+      '7:20AM',
+      '7.20 a.m.',
+      '7h20',
+      '7 20',
+      '07:20:45',
+      '오전 7시 20분',
+      '７：２０',
+    ],
+  ],
+  ['19:20', ['19:20', '1920', '7:20 pm', 'PM 7:20', '오후 7:20', '저녁 7시 20분', '19:20 pm']],
+  ['00:05', ['0:05', '12:05 am', '오전 12시 5분']],
+  ['12:00', ['12 pm', 'Noon', '12시', '12:00']],
+  ['03:30', ['새벽 3시 반']],
+])('%s can be typed in many ways', (time, spellings) => {
+  expect(spellings.map(parseTypedTime)).toEqual(spellings.map(() => time));
+});
+
+test.each([
+  ['7', /minutes/],
+  ['7:5', /like 07:20/],
+  ['25:00', /no hour 25/],
+  ['24:00', /next day/],
+  ['7:60', /no minute 60/],
+  ['13:00 am', /not am/],
+  ['morning', /like 07:20/],
+])('the time %j is refused with its cause', (typed, cause) => {
+  expect(() => parseTypedTime(typed)).toThrow(cause);
+});
+
+test('any text is either read or refused with a RangeError', () => {
+  const text = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.stringMatching(/^[0-9 ./:apm시-]{0,12}$/),
+  );
+  const readers = [
+    (dateText) => readBirthDate({ dateText, calendar: 'solar' }, '2027-01-06').birthDate,
+    (dateText) =>
+      readBirthDate({ dateText, calendar: 'lunar', leap: false }, '2027-01-06').birthDate,
+    parseTypedTime,
+  ];
+  fc.assert(
+    fc.property(text, fc.constantFrom(...readers), (typed, read) => {
+      try {
+        return /^(\d{4}-\d\d-\d\d|\d\d:\d\d)$/.test(read(typed));
+      } catch (error) {
+        return error instanceof RangeError;
+      }
+    }),
+    { seed: 1, numRuns: 3000 },
+  );
+});
+
+test.each([
+  ['7,5', false, 7.5],
+  [' 7.5 h ', false, 7.5],
+  ['.5', false, 0.5],
+  ['10,000', true, 10000],
+  ['10.000', true, 10000],
+  ['10 000', true, 10000],
+  ['１２３', true, 123],
+  ['-3', true, -3],
+  ['', true, null],
+  ['1e3', true, NaN],
+  ['0x10', true, NaN],
+  ['1,2,3', true, NaN],
+])('the number %j (whole: %s) is %s', (typed, isWhole, expected) => {
+  expect(parseTypedNumber(typed, { isWhole, unit: /h$/ })).toBe(expected);
+});
+
+describe('Korean lunar dates', () => {
+  // Public holidays: Korea kept New Year 1997 on 8 February, a day after China.
+  test.each([
+    [{ year: 1997, month: 1, day: 1 }, '1997-02-08'],
+    [{ year: 2024, month: 8, day: 15 }, '2024-09-17'],
+    [{ year: 2023, month: 2, day: 1, leap: true }, '2023-03-22'],
+  ])('%j is %s', (lunar, date) => {
+    expect(lunarToSolar(lunar)).toBe(date);
+  });
+
+  test.each([
+    [{ year: 2023, month: 1, day: 1, leap: true }, /was month 2/],
+    [{ year: 2024, month: 1, day: 1, leap: true }, /no leap month/],
+    [{ year: 2024, month: 1, day: 30 }, /29 days/],
+    [{ year: 2024, month: 13, day: 1 }, /no lunar month 13/],
+    [{ year: 2051, month: 1, day: 1 }, /2050/],
+  ])('%j is refused with its cause', (lunar, cause) => {
+    expect(() => lunarToSolar(lunar)).toThrow(cause);
+  });
+
+  test('a lunar 30th of the second month is a birthday, though February has none', () => {
+    const typed = { dateText: '2023.2.30', calendar: 'lunar', leap: false };
+    expect(readBirthDate(typed, '2027-01-06').birthDate).toBe('2023-03-21');
+  });
+});
