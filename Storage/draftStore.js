@@ -1,0 +1,22 @@
+// What is typed in the Entry Editor but not yet saved, in case the system closes the app.
+import { object, string } from 'yup';
+import { requireProfile } from './profileStore';
+import { queued, readRecord, removeRecords, writeRecord } from './records';
+
+const schema = object({
+  /** The `updatedAt` of the entry that was being edited, or null for a new one. */
+  basedOn: string().nullable().defined(),
+  form: object().required(),
+}).required();
+
+const keyOf = ({ profileId, date }) => `draft:${profileId}:${date}`;
+
+export const loadDraft = (day) => queued(() => readRecord(keyOf(day), schema));
+
+export const storeDraft = (day, draft) =>
+  queued(async () => {
+    await requireProfile(day.profileId);
+    await writeRecord(keyOf(day), schema, draft);
+  });
+
+export const removeDraft = (day) => queued(() => removeRecords([keyOf(day)]));

@@ -1,0 +1,55 @@
+import { array } from 'yup';
+import { monthOf } from '../Engine/calendar/dates';
+import { requireProfile } from './profileStore';
+import { outcomeOf, queued, readRecord, removeRecords, storedKeys, writeRecord } from './records';
+
+/** Records with a `profileId` and a `date`, kept under `<type>:<profileId>:<YYYY-MM>`. */
+export function monthlyStore(type, recordSchema) {
+  const schema = array(recordSchema.required()).required();
+  const prefixOf = (profileId) => `${type}:${profileId}:`;
+  const read = async (key) => (await readRecord(key, schema)) ?? [];
+
+  /** Resolves to { month, records }, or to { month, problem } for a month that cannot be read. */
+  async function loadMonth(profileId, month) {
+    const { value, problem } = await outcomeOf(queued(() => read(prefixOf(profileId) + month)));
+    return { month, records: value ?? [], problem };
+  }
+
+  /** The months that hold records, newest first. */
+  async function storedMonths(profileId) {
+    const prefix = prefixOf(profileId);
+    const keys = (await queued(storedKeys)).filter((key) => key.startsWith(prefix));
+    return keys
+      .map((key) => key.slice(prefix.length))
+      .sort()
+      .reverse();
+  }
+
+  /** Whole months, newest first, until they hold `wanted` records. */
+  async function loadRecent(profileId, wanted) {
+    const stored = await storedMonths(profileId);
+    const months = [];
+    let count = 0;
+    while (months.length < stored.length && count < wanted) {
+      months.push(await loadMonth(profileId, stored[months.length]));
+      count += months.at(-1).records.length;
+    }
+    return {
+      records: months.flatMap(({ records }) => [...records].reverse()),
+      unreadable: months.filter(({ problem }) => problem),
+      hasMore: months.length < stored.length || count > wanted,
+    };
+  }
+
+  /** Replaces the records of a date's month by `change(records)`. A month that is unreadable throws. */
+  const changeMonth = ({ profileId, date }, change) =>
+    queued(async () => {
+      await requireProfile(profileId);
+      const key = prefixOf(profileId) + monthOf(date);
+      const records = change(await read(key));
+      await (records.length > 0 ? writeRecord(key, schema, records) : removeRecords([key]));
+      return records;
+    });
+
+  return { prefixOf, loadMonth, loadRecent, changeMonth };
+}

@@ -1,0 +1,76 @@
+// The one door to AsyncStorage: versioned values, checked on read, behind a single queue.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
+import { utf8Length } from '../Engine/text/length';
+
+export const FORMAT_VERSION = 1;
+// Android writes a value of over 2 MB without complaint and then cannot read it.
+const MAX_VALUE_BYTES = 2000000;
+
+/** `problem` is 'unreadable', 'newer', 'invalid', 'tooLarge' or 'deleted'; no stored value rides along. */
+export class StorageError extends Error {
+  constructor(problem, key) {
+    super(`Storage: ${key.split(':')[0]} is ${problem}`);
+    this.name = 'StorageError';
+    this.problem = problem;
+  }
+}
+
+/** Runs tasks one at a time, in order. The functions below are for use inside a task. */
+export const queued = pLimit(1);
+
+const listeners = new Set();
+
+/** Calls `listener` with each key that is written or removed. */
+export function onChange(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+const announce = (key) => listeners.forEach((listener) => listener(key));
+
+/** Null means that nothing is stored. Anything that cannot be trusted throws. */
+export async function readRecord(key, schema) {
+  let stored;
+  try {
+    const json = await AsyncStorage.getItem(key);
+    if (json === null) return null;
+    stored = JSON.parse(json);
+  } catch {
+    throw new StorageError('unreadable', key);
+  }
+  if (stored?.version > FORMAT_VERSION) throw new StorageError('newer', key);
+  if (stored?.version !== FORMAT_VERSION || !schema.isValidSync(stored.data, { strict: true })) {
+    throw new StorageError('unreadable', key);
+  }
+  return stored.data;
+}
+
+export async function writeRecord(key, schema, data) {
+  // What is written must read back, or one bad record would lock away its whole month.
+  if (!schema.isValidSync(data, { strict: true })) throw new StorageError('invalid', key);
+  const json = JSON.stringify({ version: FORMAT_VERSION, data });
+  const mayBeTooLarge = json.length * 3 > MAX_VALUE_BYTES;
+  if (mayBeTooLarge && utf8Length(json) > MAX_VALUE_BYTES) throw new StorageError('tooLarge', key);
+  await AsyncStorage.setItem(key, json);
+  announce(key);
+}
+
+export const storedKeys = () => AsyncStorage.getAllKeys();
+
+export async function removeRecords(keys) {
+  if (keys.length === 0) return;
+  try {
+    await AsyncStorage.multiRemove(keys);
+  } finally {
+    // A failure may have removed some of them.
+    keys.forEach(announce);
+  }
+}
+
+/** A read's outcome as { value } or { problem }, for callers that carry on without it. */
+export const outcomeOf = (reading) =>
+  reading.then(
+    (value) => ({ value }),
+    (error) => ({ problem: error.problem ?? 'unreadable' }),
+  );
