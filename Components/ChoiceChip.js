@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { Chip } from 'react-native-paper';
+import { colors, radius, space } from '../styles/theme';
+import { selectedLabel } from './selectedLabel';
+
+export default function ChoiceChip({ label, isSelected = false, onPress }) {
+  return (
+    <Chip
+      selected={isSelected}
+      showSelectedCheck={false}
+      accessibilityLabel={selectedLabel(label, isSelected)}
+      onPress={onPress}
+      maxFontSizeMultiplier={1.4}
+      style={[styles.chip, { backgroundColor: isSelected ? colors.mint : colors.row }]}
+      textStyle={[styles.label, { color: isSelected ? colors.navy : colors.text }]}
+    >
+      {label}
+    </Chip>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { borderRadius: radius.chip, maxWidth: '100%' },
+  label: { marginVertical: space.md, minWidth: space.md, textAlign: 'center' },
+});

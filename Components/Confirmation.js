@@ -1,0 +1,46 @@
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { layout, radius, space } from '../styles/theme';
+import AppText from './AppText';
+import PillButton from './PillButton';
+
+/** Asks before something is lost. It shows while it is mounted. */
+export default function Confirmation({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+}) {
+  useEffect(() => Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <AppText variant="title" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          <AppText>{message}</AppText>
+          <View style={layout.wrap}>
+            <PillButton label={cancelLabel} look="quiet" onPress={onCancel} style={styles.button} />
+            <PillButton
+              label={confirmLabel}
+              look="danger"
+              onPress={onConfirm}
+              style={styles.button}
+            />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: radius.panel, maxHeight: '90%' },
+  content: { gap: space.lg, padding: space.xl, paddingTop: 0 },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { colors, HANJA_FONT } from '../styles/theme';
+import AppText from './AppText';
+
+/** Stems and branches in the bundled serif, so that pillars look alike on every phone. */
+export default function Hanja({ size, color = colors.white, children }) {
+  return (
+    <AppText
+      tight
+      centred
+      color={color}
+      style={[styles.serif, { fontSize: size, lineHeight: size * 1.3 }]}
+    >
+      {children}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ serif: { fontFamily: HANJA_FONT } });

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { bandOf } from '../Engine/score/fortuneScore';
+import { layout, space } from '../styles/theme';
+import AppText from './AppText';
+import LinkButton from './LinkButton';
+import Panel from './Panel';
+import ScoreRing from './ScoreRing';
+import ScoreSheet from './ScoreSheet';
+import Tappable from './Tappable';
+
+const BAND_TITLES = { bright: 'A bright day', steady: 'A steady day', slower: 'A slower day' };
+
+/** The day's score beside its headline, which `onOpen` makes a way into the Daily reading. */
+export default function ScoreSummary({ score, headline, note, onOpen }) {
+  const [isExplained, setIsExplained] = useState(false);
+  const words = (
+    <>
+      <AppText variant="title">{BAND_TITLES[bandOf(score.total)]}</AppText>
+      <AppText>{headline}</AppText>
+    </>
+  );
+
+  return (
+    <Panel>
+      <View style={styles.summary}>
+        <ScoreRing score={score.total} name="Fortune score" />
+        <View style={styles.words}>
+          {onOpen ? (
+            <Tappable label={`${headline} Open the Daily reading`} onPress={onOpen}>
+              {words}
+            </Tappable>
+          ) : (
+            words
+          )}
+          <LinkButton
+            label="How this adds up"
+            onPress={() => setIsExplained(true)}
+            style={styles.link}
+          />
+        </View>
+      </View>
+      {note && <AppText variant="note">{note}</AppText>}
+      {isExplained && <ScoreSheet score={score} onClose={() => setIsExplained(false)} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { ...layout.row, gap: space.lg },
+  words: layout.fill,
+  link: { marginBottom: -space.md },
+});

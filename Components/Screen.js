@@ -1,0 +1,79 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useImperativeHandle } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { backdrop, colors, layout, space, TOUCH_SIZE } from '../styles/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+import { RevealFieldContext, useFieldReveal } from './useFieldReveal';
+
+/**
+ * A page: backdrop, header, scrolling panels, and a `footer` that stays above the keyboard.
+ * Under a tab (`inTabs`), the tab bar already clears the home bar. `ref` offers `scrollToTop`.
+ */
+export default function Screen({ title, onBack, actions, footer, inTabs, ref, children }) {
+  const insets = useSafeAreaInsets();
+  const { reveal, scrollRef, contentRef, onLayout, onScroll } = useFieldReveal();
+  const bottom = inTabs ? 0 : insets.bottom;
+
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollRef.current.scrollTo({ y: 0, animated: false }),
+  }));
+
+  return (
+    <LinearGradient {...backdrop} style={[layout.fill, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill} role="main">
+        {title && (
+          <View style={[styles.header, onBack && styles.headerWithBack]}>
+            {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+            <AppText
+              variant={onBack ? 'title' : 'display'}
+              role="heading"
+              tight
+              style={layout.fill}
+            >
+              {title}
+            </AppText>
+            {actions}
+          </View>
+        )}
+        <ScrollView
+          ref={scrollRef}
+          onLayout={onLayout}
+          onScroll={onScroll}
+          scrollEventThrottle={50}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scroll}
+          tabIndex={0}
+        >
+          <View
+            ref={contentRef}
+            style={[styles.content, { paddingBottom: space.lg + (footer ? 0 : bottom) }]}
+          >
+            <RevealFieldContext value={reveal}>{children}</RevealFieldContext>
+          </View>
+        </ScrollView>
+        {footer && (
+          <View style={[styles.footer, { paddingBottom: space.sm + bottom }]}>
+            <View style={[layout.page, layout.row]}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    ...layout.page,
+    ...layout.row,
+    gap: space.xs,
+    minHeight: TOUCH_SIZE + space.lg,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  headerWithBack: { paddingLeft: space.xs },
+  scroll: { flexGrow: 1 },
+  content: { ...layout.page, flexGrow: 1, gap: space.md, paddingHorizontal: space.md },
+  footer: { backgroundColor: colors.navy, paddingHorizontal: space.md, paddingTop: space.sm },
+});

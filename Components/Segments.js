@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+import { colors, radius, space, TIGHT_SCALE, typography } from '../styles/theme';
+import { selectedLabel } from './selectedLabel';
+
+/** `options` are { value, label }. `inPanel` darkens the track to stand out from a panel. */
+export default function Segments({ options, value, onChange, inPanel }) {
+  return (
+    <SegmentedButtons
+      value={value}
+      onValueChange={onChange}
+      style={[styles.track, inPanel && styles.trackInPanel]}
+      theme={{ roundness: radius.chip }}
+      buttons={options.map((option) => ({
+        ...option,
+        accessibilityLabel: selectedLabel(option.label, option.value === value),
+        labelMaxFontSizeMultiplier: TIGHT_SCALE,
+        style: styles.segment,
+        labelStyle: styles.label,
+      }))}
+    />
+  );
+}
+
+const round = (...corners) => Object.fromEntries(corners.map((corner) => [corner, radius.pill]));
+
+const styles = StyleSheet.create({
+  track: { backgroundColor: colors.slate, borderRadius: radius.pill, padding: space.xs },
+  trackInPanel: { backgroundColor: colors.navy },
+  segment: {
+    ...round('borderTopLeftRadius', 'borderBottomLeftRadius'),
+    ...round('borderTopRightRadius', 'borderBottomRightRadius'),
+    borderColor: colors.clear,
+    overflow: 'hidden',
+  },
+  label: {
+    fontWeight: typography.label.fontWeight,
+    paddingVertical: 3,
+    marginHorizontal: -space.md,
+  },
+});

@@ -1,0 +1,62 @@
+import { useEffect, useState } from 'react';
+import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, layout, radius, space } from '../styles/theme';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+/** Slides up over a scrim while it is mounted. The scrim, Close and Android's Back dismiss it. */
+export default function Sheet({ title, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(120));
+
+  useEffect(() => {
+    Animated.timing(translateY, { toValue: 0, duration: 160, useNativeDriver: true }).start();
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <View style={[styles.scrim, { paddingTop: insets.top + space.xl }]}>
+        <Pressable
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+          accessible={false}
+          tabIndex={-1}
+        />
+        <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
+          <View style={styles.header}>
+            <AppText variant="title" role="heading" aria-level={2} style={layout.fill}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            contentContainerStyle={[styles.content, { paddingBottom: space.lg + insets.bottom }]}
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    ...layout.page,
+    flexShrink: 1,
+    backgroundColor: colors.slate,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
+  },
+  header: { ...layout.row, padding: space.sm, paddingLeft: space.lg },
+  content: { gap: space.md, paddingHorizontal: space.lg },
+});

@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import IconButton from './IconButton';
+import ProfileSwitcher from './ProfileSwitcher';
+import Screen from './Screen';
+
+/** A tab's page, with the profile chip and the gear in its header. */
+export default function TabScreen(props) {
+  const navigation = useNavigation();
+  const actions = (
+    <>
+      <ProfileSwitcher />
+      <IconButton
+        icon="cog-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+  return <Screen inTabs actions={actions} {...props} />;
+}

@@ -1,0 +1,25 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { TOUCH_SIZE } from '../styles/theme';
+
+/** The base of every control: a thumb's size, a name, and a visible press. */
+export default function Tappable({ label, role = 'button', style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, space } from '../styles/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Tappable from './Tappable';
+
+/** Half a row in a TileGrid. Without a `color` it is a panel of its own. */
+export default function Tile({ icon, title, detail, color = colors.slate, isOn, ...props }) {
+  const ink = isOn ? colors.navy : undefined;
+  return (
+    <Tappable
+      label={title}
+      style={[styles.tile, { backgroundColor: isOn ? colors.mint : color }]}
+      {...props}
+    >
+      <Icon name={icon} size={28} color={ink} />
+      <AppText variant="strong" color={ink} maxFontSizeMultiplier={1.3}>
+        {title}
+      </AppText>
+      {detail && (
+        <AppText variant="caption" color={ink}>
+          {detail}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.panel,
+  },
+});

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { layout } from '../../styles/theme';
+import ChoiceChip from '../ChoiceChip';
+import FieldFrame from './FieldFrame';
+
+/** One of several chips, given as { value, label }. If `optional`, a second tap clears it. */
+export default function ChoiceField({ options, value, onChange, optional, ...frame }) {
+  return (
+    <FieldFrame {...frame}>
+      <View role="group" aria-label={frame.label} style={layout.wrap}>
+        {options.map((option) => (
+          <ChoiceChip
+            key={option.value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(optional && option.value === value ? null : option.value)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}

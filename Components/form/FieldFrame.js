@@ -1,0 +1,28 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../styles/theme';
+import AppText from '../AppText';
+import { RevealFieldContext } from '../useFieldReveal';
+
+/** A control with its label above and its error or hint below. `ref.focus()` scrolls to it. */
+export default function FieldFrame({ label, hint, error, ref, children }) {
+  const reveal = useContext(RevealFieldContext);
+  const view = useRef(null);
+  useImperativeHandle(ref, () => ({ focus: () => reveal(view) }), [reveal]);
+
+  return (
+    <View ref={view} collapsable={false} style={styles.frame}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {error ? (
+        <AppText variant="note" color={colors.error} role="alert">
+          {error}
+        </AppText>
+      ) : (
+        Boolean(hint) && <AppText variant="note">{hint}</AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { gap: space.sm } });

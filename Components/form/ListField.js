@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import ListRow from '../ListRow';
+import OptionSheet from '../OptionSheet';
+
+/** A row that shows the chosen option, or `detail`, and opens the list of them. */
+export default function ListField({ label, icon, detail, options, value, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        icon={icon}
+        title={label}
+        detail={detail ?? options.find((option) => option.value === value).label}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { colors, radius, space, typography } from '../../styles/theme';
+import FieldFrame from './FieldFrame';
+
+export default function TextField({ label, hint, error, onChange, style, ref, ...props }) {
+  const frame = useRef(null);
+  const [hasFocus, setHasFocus] = useState(false);
+  useImperativeHandle(ref, () => ({ focus: () => frame.current.focus() }), []);
+
+  return (
+    <FieldFrame ref={frame} label={label} hint={hint} error={error}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={colors.outline}
+        selectionColor={colors.mint}
+        keyboardAppearance="dark"
+        onChangeText={onChange}
+        onFocus={() => {
+          setHasFocus(true);
+          frame.current.focus();
+        }}
+        onBlur={() => setHasFocus(false)}
+        style={[styles.input, hasFocus && styles.focused, error && styles.invalid, style]}
+        {...props}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    fontSize: typography.body.fontSize,
+    color: colors.white,
+    minHeight: 48,
+    padding: space.md,
+    borderRadius: radius.row,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.navy,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { borderColor: colors.mint },
+  invalid: { borderColor: colors.error },
+});

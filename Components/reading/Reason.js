@@ -1,0 +1,14 @@
+import { colors } from '../../styles/theme';
+import Notice from '../Notice';
+import TermButton from './TermButton';
+
+/** The Saju facts behind a text. Tapping it explains each character and term in it. */
+export default function Reason({ why }) {
+  return (
+    <TermButton about={why} label={`Why: ${why}`}>
+      <Notice icon="help-circle-outline" color={colors.mint}>
+        {why}
+      </Notice>
+    </TermButton>
+  );
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from 'expo-crypto';
+import { useCallback } from 'react';
+import { timestamp } from '../Device/clock';
+import { report } from '../Device/report';
+import { monthOf, nearestCoveredDate } from '../Engine/calendar/dates';
+import { fortuneScore } from '../Engine/score/fortuneScore';
+import { diary, removeEntry, storeEntry } from '../Storage/diaryStore';
+import { loadDraft, removeDraft, storeDraft } from '../Storage/draftStore';
+import { outcomeOf } from '../Storage/records';
+import { attempt } from './attempt';
+import { useStored } from './useStored';
+
+/** Each of the months as { month, records, problem }; undefined while they load. */
+export function useDiaryMonths(profileId, months) {
+  const list = months.join();
+  const load = useCallback(
+    () => Promise.all(list.split(',').map((month) => diary.loadMonth(profileId, month))),
+    [profileId, list],
+  );
+  return useStored(diary.prefixOf(profileId), load);
+}
+
+/** A day's saved entry, and the unsaved form if the app was closed in the middle of an edit. */
+export async function openDay(day) {
+  const { records, problem } = await diary.loadMonth(day.profileId, monthOf(day.date));
+  const entry = records.find(({ date }) => date === day.date) ?? null;
+  const { value: draft } = await outcomeOf(loadDraft(day));
+  // A draft older than the last save has been overtaken by it.
+  const isCurrent = draft?.basedOn === (entry?.updatedAt ?? null);
+  return { entry, problem, unsavedForm: isCurrent ? draft.form : null };
+}
+
+// A draft is a safety net: its failure is no news to the writer, who is told when Save fails.
+export const keepDraft = (day, entry, form) =>
+  storeDraft(day, { basedOn: entry?.updatedAt ?? null, form }).catch(report);
+export const dropDraft = (day) => removeDraft(day).catch(report);
+
+export const saveEntry = (profile, date, values) =>
+  attempt('Could not save the entry', () =>
+    storeEntry({
+      ...values,
+      id: randomUUID(),
+      profileId: profile.id,
+      date,
+      fortuneScore: fortuneScore(profile, nearestCoveredDate(date)).total,
+      updatedAt: timestamp(),
+    }),
+  );
+
+export const deleteEntry = (entry) =>
+  attempt('Could not delete the entry', () => removeEntry(entry));

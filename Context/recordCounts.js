@@ -1,0 +1,17 @@
+import { diary } from '../Storage/diaryStore';
+import { sessions } from '../Storage/sessionStore';
+import { tarot } from '../Storage/tarotStore';
+
+/** How many records would go with a profile, and how many months of them cannot be counted. */
+export async function countRecords(profileId) {
+  const all = await Promise.all(
+    [diary, tarot, sessions].map((store) => store.loadRecent(profileId, Infinity)),
+  );
+  const [entries, readings, meditations] = all.map(({ records }) => records.length);
+  return {
+    entries,
+    readings,
+    meditations,
+    unreadable: all.flatMap((one) => one.unreadable).length,
+  };
+}

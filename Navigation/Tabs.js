@@ -1,0 +1,40 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppText from '../Components/AppText';
+import Icon from '../Components/Icon';
+import FortunePage from '../Pages/Fortune/FortunePage';
+import HomePage from '../Pages/Home/HomePage';
+import { colors } from '../styles/theme';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 58;
+
+const TABS = {
+  Home: { icon: 'weather-sunset-up', page: () => HomePage },
+  Fortune: { icon: 'yin-yang', page: () => FortunePage },
+};
+
+export default function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route: { name } }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: name,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarIcon: ({ color }) => <Icon name={TABS[name].icon} color={color} />,
+        tabBarLabel: ({ color }) => (
+          <AppText variant="caption" color={color} tight>
+            {name}
+          </AppText>
+        ),
+      })}
+    >
+      {Object.entries(TABS).map(([name, { page }]) => (
+        <Tab.Screen key={name} name={name} getComponent={page} />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import DisclaimerText from '../../Components/DisclaimerText';
+import Icon from '../../Components/Icon';
+import Panel from '../../Components/Panel';
+import PillButton from '../../Components/PillButton';
+import Screen from '../../Components/Screen';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { layout, space } from '../../styles/theme';
+
+export default function DisclaimerPage() {
+  const { acceptDisclaimer } = useProfiles();
+  return (
+    <Screen
+      footer={<PillButton label="I understand" onPress={acceptDisclaimer} style={layout.fill} />}
+    >
+      <View style={styles.middle}>
+        <Panel>
+          <View style={styles.welcome}>
+            <Icon name="weather-sunset" size={64} />
+            <AppText variant="display" role="heading" centred>
+              Mindfulness Fortune Journal
+            </AppText>
+            <AppText variant="note" centred>
+              A good start and a calm end to the day
+            </AppText>
+          </View>
+          <DisclaimerText />
+        </Panel>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', paddingTop: space.lg },
+  welcome: { alignItems: 'center', gap: space.xs, marginBottom: space.sm },
+});

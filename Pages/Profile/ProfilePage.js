@@ -1,0 +1,79 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import ChoiceField from '../../Components/form/ChoiceField';
+import Field from '../../Components/form/Field';
+import LeaveGuard from '../../Components/form/LeaveGuard';
+import TextField from '../../Components/form/TextField';
+import { useCheckedForm } from '../../Components/form/useCheckedForm';
+import Panel from '../../Components/Panel';
+import PillButton from '../../Components/PillButton';
+import Screen from '../../Components/Screen';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { useFortuneDate } from '../../Context/TodayContext';
+import { timestamp } from '../../Device/clock';
+import { layout } from '../../styles/theme';
+import BirthFields from './BirthFields';
+import DeleteProfile from './DeleteProfile';
+import OptionalFields from './OptionalFields';
+import PlaceFields from './PlaceFields';
+import { formValuesOf, profileFieldsOf, profileSchema } from './profileForm';
+
+const SEX_OPTIONS = [
+  { value: 'f', label: 'Female' },
+  { value: 'm', label: 'Male' },
+];
+
+const goHome = (navigation) => navigation.popTo('Tabs', { screen: 'Home' });
+const goBack = (navigation) => navigation.goBack();
+
+export default function ProfilePage({ navigation, route }) {
+  const today = useFortuneDate();
+  const { profiles, saveProfile, switchProfile } = useProfiles();
+  const [existing] = useState(() => profiles.find(({ id }) => id === route.params?.profileId));
+  // Fixed when the form opens, so that a double tap or a retry cannot make two profiles.
+  const [identity] = useState(() => existing ?? { id: randomUUID(), createdAt: timestamp() });
+  const [leaveBy, setLeaveBy] = useState(null);
+  const form = useCheckedForm(profileSchema, formValuesOf(existing), { today });
+  const isFirst = route.name === 'FirstProfile';
+
+  async function save(values) {
+    if (!(await saveProfile({ ...identity, ...profileFieldsOf(values, today) }))) return;
+    if (!existing) await switchProfile(identity.id);
+    if (!isFirst) setLeaveBy(() => goHome);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        title={existing ? 'Edit profile' : 'Create profile'}
+        onBack={isFirst ? undefined : () => navigation.goBack()}
+        footer={<PillButton label="Save" onPress={form.handleSubmit(save)} style={layout.fill} />}
+      >
+        <Panel title="Who" icon="account-outline">
+          <Field
+            name="name"
+            as={TextField}
+            label="Name"
+            autoCorrect={false}
+            autoCapitalize="words"
+          />
+          <Field
+            name="sex"
+            as={ChoiceField}
+            label="Sex"
+            hint="Used only for the direction of the ten-year cycles."
+            options={SEX_OPTIONS}
+          />
+        </Panel>
+        <BirthFields />
+        <PlaceFields />
+        <OptionalFields />
+        {existing && (
+          <DeleteProfile profile={existing} onDeleted={() => setLeaveBy(() => goBack)} />
+        )}
+      </Screen>
+      {!isFirst && <LeaveGuard hasChanges={form.formState.isDirty} leaveBy={leaveBy} />}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import Hanja from '../../Components/Hanja';
+import Panel from '../../Components/Panel';
+import Tappable from '../../Components/Tappable';
+import { nearestCoveredDate } from '../../Engine/calendar/dates';
+import { briefDate, dayAndMonth } from '../../Engine/calendar/dateWords';
+import { tonePhrase } from '../../Engine/saju/readings/reasons';
+import { signed } from '../../Engine/text/phrases';
+import { colors, radius, space } from '../../styles/theme';
+
+const TONE_COLORS = { easy: colors.mint, steady: colors.mintDim, slow: colors.outline };
+/** From −10 points to +10. */
+const barHeight = (points) => 6 + (points + 10) * 2.2;
+
+export default function YearChart({ months, today, onOpen }) {
+  return (
+    <Panel slim>
+      <AppText variant="caption" style={styles.title}>
+        How much each month’s elements help you, from −10 to +10. Tap one to read it.
+      </AppText>
+      <View style={styles.months}>
+        {months.map(({ pillar, start, lastDate, points, tone }) => (
+          <Tappable
+            key={start.date}
+            label={`From ${dayAndMonth(start.date)}: ${tonePhrase(tone, 'month')}, ${signed(points)}`}
+            disabled={
+              nearestCoveredDate(lastDate) < start.date || nearestCoveredDate(start.date) > lastDate
+            }
+            onPress={() => onOpen(nearestCoveredDate(start.date))}
+            style={[styles.month, start.date <= today && today <= lastDate && styles.now]}
+          >
+            <AppText variant="caption" tight>
+              {signed(points)}
+            </AppText>
+            <View
+              style={[
+                styles.bar,
+                { height: barHeight(points), backgroundColor: TONE_COLORS[tone] },
+              ]}
+            />
+            <Hanja size={14}>{pillar.hanja}</Hanja>
+            <AppText variant="caption" tight>
+              {briefDate(start.date)}
+            </AppText>
+          </Tappable>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingHorizontal: space.md, paddingTop: space.xs },
+  months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, paddingHorizontal: space.xs },
+  month: {
+    width: '16.66%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+    paddingVertical: space.xs,
+    borderRadius: radius.row,
+    borderWidth: 2,
+    borderColor: colors.clear,
+  },
+  now: { borderColor: colors.gold },
+  bar: { width: 22, borderRadius: 6 },
+});

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import LinkButton from '../../Components/LinkButton';
+import Notice from '../../Components/Notice';
+import Panel from '../../Components/Panel';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { birthWorkings } from '../../Engine/saju/workings';
+import { layout, space } from '../../styles/theme';
+import ElementTiles from './ElementTiles';
+import PillarGrid from './PillarGrid';
+import ReadingCards from './ReadingCards';
+
+function timeLine({ birthTime, birthPlace }, { solarTime, solar }) {
+  if (birthTime === null) return 'With no birth time, your chart has three pillars.';
+  if (solarTime === 'clock') return `${birthTime}, read by the clock.`;
+  return `${birthTime} in ${birthPlace.split(',')[0]} is ${solar.time} by the sun.`;
+}
+
+export default function SajuView() {
+  const navigation = useNavigation();
+  const { profile, chart } = useProfiles();
+  const workings = birthWorkings(profile);
+
+  return (
+    <>
+      <Panel slim>
+        <PillarGrid chart={chart} />
+        <View style={styles.notes}>
+          <AppText variant="note">
+            {timeLine(profile, workings)} Tap a character for its meaning.
+          </AppText>
+          {workings.closeCalls.map(({ text }) => (
+            <Notice key={text}>{text}</Notice>
+          ))}
+          <View style={styles.links}>
+            <LinkButton
+              label="How it was worked out"
+              onPress={() => navigation.navigate('Workings')}
+            />
+            <LinkButton label="Full chart" onPress={() => navigation.navigate('FullChart')} />
+          </View>
+        </View>
+      </Panel>
+      <ElementTiles chart={chart} />
+      <ReadingCards />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notes: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingTop: space.xs,
+    marginBottom: -space.sm,
+  },
+  links: { ...layout.wrap, rowGap: 0, justifyContent: 'space-between' },
+});

@@ -1,0 +1,34 @@
+import { DarkTheme } from '@react-navigation/native';
+import { MD3DarkTheme } from 'react-native-paper';
+import { colors } from './theme';
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.mint,
+    onPrimary: colors.navy,
+    secondaryContainer: colors.mint,
+    onSecondaryContainer: colors.navy,
+    background: colors.navy,
+    surface: colors.slate,
+    surfaceVariant: colors.slate,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.text,
+    outline: colors.outline,
+    error: colors.error,
+    backdrop: colors.scrim,
+    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.slate },
+  },
+};
+
+export const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.mint,
+    background: colors.navy,
+    card: colors.navy,
+    border: colors.navy,
+  },
+};
