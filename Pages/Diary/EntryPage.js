@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import Panel from '../../Components/Panel';
+import PillButton from '../../Components/PillButton';
+import StackScreen from '../../Components/StackScreen';
+import UnreadableMonths from '../../Components/UnreadableMonths';
+import { openDay } from '../../Context/diary';
+import { monthOf } from '../../Engine/calendar/dates';
+import { fullDate } from '../../Engine/calendar/dateWords';
+import EntryEditor from './EntryEditor';
+
+export default function EntryPage({ route }) {
+  const [day] = useState(route.params);
+  const [opened, setOpened] = useState(null);
+
+  useEffect(() => {
+    openDay(day).then(setOpened);
+  }, [day]);
+
+  if (opened && !opened.problem) return <EntryEditor day={day} {...opened} />;
+  return (
+    <StackScreen title={fullDate(day.date)}>
+      {opened && (
+        <Panel>
+          <UnreadableMonths months={[{ month: monthOf(day.date), problem: opened.problem }]} />
+          <PillButton label="Try again" onPress={() => openDay(day).then(setOpened)} />
+        </Panel>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,130 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import EmptyState from '../../Components/EmptyState';
+import Notice from '../../Components/Notice';
+import Panel from '../../Components/Panel';
+import Segments from '../../Components/Segments';
+import StackScreen from '../../Components/StackScreen';
+import UnreadableMonths from '../../Components/UnreadableMonths';
+import { useDiaryMonths } from '../../Context/diary';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { useToday } from '../../Context/TodayContext';
+import { MEASURES } from '../../Engine/diary/measures';
+import { counted } from '../../Engine/text/phrases';
+import { monthsOfRange, trendsOf } from '../../Engine/trends/trends';
+import { layout, space } from '../../styles/theme';
+import { figureOf } from './figures';
+import TrendChart from './TrendChart';
+
+const RANGES = [
+  { value: 'week', label: '7 days' },
+  { value: 'month', label: '30 days' },
+  { value: 'year', label: '12 months' },
+];
+const ICONS = {
+  fortuneScore: 'yin-yang',
+  mood: 'emoticon-happy-outline',
+  sleepHours: 'weather-night',
+  stress: 'weather-lightning',
+  exerciseMin: 'run',
+  steps: 'shoe-print',
+};
+
+function Average({ field, average }) {
+  const { name, unit } = MEASURES[field];
+  const [figure, after] = average === null ? ['—', 'not logged'] : [figureOf(field, average), unit];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${name} average: ${figure} ${after}`}
+      style={styles.average}
+    >
+      <AppText variant="caption" tight>
+        {name}
+      </AppText>
+      <AppText variant="title" tight>
+        {figure}
+      </AppText>
+      <AppText variant="caption" tight>
+        {after}
+      </AppText>
+    </View>
+  );
+}
+
+function Trends({ trends: { periods, measures, entryCount }, range }) {
+  return (
+    <>
+      <Panel title="Averages">
+        <View style={layout.wrap}>
+          {measures.map((measure) => (
+            <Average key={measure.field} {...measure} />
+          ))}
+        </View>
+        <AppText variant="note">
+          From {counted(entryCount, 'entry', 'entries')}. The dashed line in each chart is its
+          average
+          {range === 'year' ? ', and each point or bar is a month’s.' : '.'}
+        </AppText>
+      </Panel>
+      {measures.map((measure) => (
+        <Panel key={measure.field} title={MEASURES[measure.field].name} icon={ICONS[measure.field]}>
+          {measure.average === null ? (
+            <AppText variant="note">Nothing logged in this range.</AppText>
+          ) : (
+            <TrendChart periods={periods} {...measure} />
+          )}
+        </Panel>
+      ))}
+    </>
+  );
+}
+
+export default function ReportsPage() {
+  const { profile } = useProfiles();
+  const today = useToday();
+  const [range, setRange] = useState('week');
+  const months = useDiaryMonths(profile.id, monthsOfRange(range, today));
+  const trends = useMemo(
+    () =>
+      months &&
+      trendsOf(
+        months.flatMap(({ records }) => records),
+        range,
+        today,
+      ),
+    [months, range, today],
+  );
+
+  return (
+    <StackScreen title="Reports">
+      <Segments options={RANGES} value={range} onChange={setRange} />
+      {trends && (
+        <>
+          <UnreadableMonths months={months} />
+          {trends.hasEnough ? (
+            <Trends trends={trends} range={range} />
+          ) : (
+            <EmptyState icon="chart-line" title="Log a few days to see trends." />
+          )}
+          <Notice>
+            These reports are not medical advice. If anything here worries you, talk to a
+            professional.
+          </Notice>
+        </>
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  average: {
+    ...layout.inset,
+    flexBasis: '28%',
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+  },
+});

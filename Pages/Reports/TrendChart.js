@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
+import { MEASURES } from '../../Engine/diary/measures';
+import { grouped } from '../../Engine/text/phrases';
+import { colors, typography } from '../../styles/theme';
+import { axisName, figureOf, marksUpTo, periodName } from './figures';
+
+const HEIGHT = 150;
+const MARGIN = { top: 8, right: 8, bottom: 24, left: 48 };
+const LABEL = {
+  fill: colors.secondary,
+  fontSize: typography.caption.fontSize,
+  fontFamily: 'sans-serif',
+};
+
+/** Scores are lines on a fixed scale; amounts are bars from zero. */
+const SCALE_MARKS = { fortuneScore: [0, 50, 100], mood: [1, 3, 5], stress: [1, 3, 5] };
+
+function Points({ values, x, y }) {
+  // The pen lifts over a blank, which leaves a gap where a zero would mislead.
+  const path = values
+    .map((value, at) =>
+      value === null ? '' : `${(values[at - 1] ?? null) === null ? 'M' : 'L'}${x(at)} ${y(value)}`,
+    )
+    .join('');
+  return (
+    <>
+      <Path d={path} stroke={colors.mint} strokeWidth={2} strokeLinejoin="round" fill="none" />
+      {values.map(
+        (value, at) =>
+          value !== null && <Circle key={at} cx={x(at)} cy={y(value)} r={3} fill={colors.mint} />,
+      )}
+    </>
+  );
+}
+
+function Bars({ values, x, y, slot }) {
+  const width = Math.min(22, slot * 0.7);
+  return values.map((value, at) => {
+    // A real zero keeps a sliver, to tell it from a blank.
+    const height = Math.max(2, y(0) - y(value));
+    return (
+      value !== null && (
+        <Rect
+          key={at}
+          x={x(at) - width / 2}
+          y={y(0) - height}
+          width={width}
+          height={height}
+          rx={2}
+          fill={colors.mint}
+        />
+      )
+    );
+  });
+}
+
+export default function TrendChart({ field, periods, values, average }) {
+  const [width, setWidth] = useState(0);
+  const marks = SCALE_MARKS[field] ?? marksUpTo(Math.max(...values));
+  const right = width - MARGIN.right;
+  const slot = (right - MARGIN.left) / periods.length;
+  const x = (at) => MARGIN.left + slot * (at + 0.5);
+  const y = (value) =>
+    MARGIN.top +
+    ((HEIGHT - MARGIN.top - MARGIN.bottom) * (marks[2] - value)) / (marks[2] - marks[0]);
+  const last = periods.length - 1;
+  const Series = SCALE_MARKS[field] ? Points : Bars;
+  const inWords = values
+    .map((value, at) => value !== null && `${periodName(periods[at])}: ${figureOf(field, value)}`)
+    .filter(Boolean)
+    .join('; ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${MEASURES[field].name} chart. ${inWords}`}
+      style={{ height: HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={HEIGHT}>
+          {marks.map((mark) => (
+            <G key={mark}>
+              <Line
+                x1={MARGIN.left}
+                x2={right}
+                y1={y(mark)}
+                y2={y(mark)}
+                stroke={colors.outline}
+                strokeOpacity={0.4}
+              />
+              <Text {...LABEL} x={MARGIN.left - 6} y={y(mark) + 4} textAnchor="end">
+                {grouped(mark)}
+              </Text>
+            </G>
+          ))}
+          {[0, Math.floor(last / 2), last].map((at) => (
+            <Text
+              key={at}
+              {...LABEL}
+              x={Math.min(x(at), width - 20)}
+              y={HEIGHT - 4}
+              textAnchor="middle"
+            >
+              {axisName(periods[at])}
+            </Text>
+          ))}
+          <Series values={values} x={x} y={y} slot={slot} />
+          <Line
+            x1={MARGIN.left}
+            x2={right}
+            y1={y(average)}
+            y2={y(average)}
+            stroke={colors.gold}
+            strokeDasharray="4 4"
+          />
+        </Svg>
+      )}
+    </View>
+  );
+}

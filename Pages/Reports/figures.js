@@ -1,0 +1,21 @@
+import { briefDate, monthAndYear, monthName } from '../../Engine/calendar/dateWords';
+import { MEASURES } from '../../Engine/diary/measures';
+import { grouped } from '../../Engine/text/phrases';
+
+const isMonth = (period) => period.length === 7;
+
+/** Small scales keep a decimal; large ones are whole. */
+export const figureOf = (field, value) =>
+  MEASURES[field].max < 100 ? value.toFixed(1) : grouped(Math.round(value));
+
+export const periodName = (period) => (isMonth(period) ? monthAndYear(period) : briefDate(period));
+export const axisName = (period) =>
+  isMonth(period) ? monthName(period).slice(0, 3) : briefDate(period);
+
+/** Three round marks from zero that hold the largest value. */
+export function marksUpTo(largest) {
+  const half = Math.max(largest, 2) / 2;
+  const size = 10 ** Math.floor(Math.log10(half));
+  const step = Math.ceil(half / size) * size;
+  return [0, step, step * 2];
+}

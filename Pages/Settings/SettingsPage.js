@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import AppText from '../../Components/AppText';
+import DisclaimerText from '../../Components/DisclaimerText';
+import EraseEverything from '../../Components/EraseEverything';
+import ListPanel from '../../Components/ListPanel';
+import ListRow from '../../Components/ListRow';
+import Panel from '../../Components/Panel';
+import Sheet from '../../Components/Sheet';
+import StackScreen from '../../Components/StackScreen';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { fullDate } from '../../Engine/calendar/dateWords';
+import HealthAccess from './HealthAccess';
+
+const CREDITS = [
+  'Towns come from GeoNames (geonames.org, CC BY 4.0), shortened and with some Korean names corrected.',
+  'Clock changes come from the IANA time zone database.',
+  'Solar terms were computed with tyme4ts, and the Sun, Moon and planets with Astronomy Engine.',
+  'Lunar dates come from korean-lunar-calendar, which follows the Korea Astronomy and Space Science Institute.',
+  'Hanja are set in Noto Serif KR (SIL Open Font License). Icons are Material Design Icons by Pictogrammers.',
+];
+
+function Credits() {
+  return CREDITS.map((credit) => <AppText key={credit}>{credit}</AppText>);
+}
+
+const NOTES = { Disclaimer: DisclaimerText, Credits };
+
+export default function SettingsPage({ navigation }) {
+  const { profiles } = useProfiles();
+  const [openNote, setOpenNote] = useState(null);
+  const Note = NOTES[openNote];
+
+  return (
+    <StackScreen title="Settings">
+      <ListPanel title="Profiles" icon="account-multiple-outline">
+        {profiles.map(({ id, name, birthDate }) => (
+          <ListRow
+            key={id}
+            title={name}
+            detail={fullDate(birthDate)}
+            endIcon="pencil-outline"
+            onPress={() => navigation.navigate('Profile', { profileId: id })}
+          />
+        ))}
+        <ListRow
+          title="Add a profile"
+          endIcon="plus"
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </ListPanel>
+      <HealthAccess />
+      <ListPanel>
+        <ListRow
+          icon="information-outline"
+          title="Disclaimer"
+          onPress={() => setOpenNote('Disclaimer')}
+        />
+        <ListRow icon="book-open-outline" title="Credits" onPress={() => setOpenNote('Credits')} />
+      </ListPanel>
+      <Panel title="Privacy" icon="lock-outline">
+        <AppText>
+          Your diary lives only on this phone. It is never sent anywhere and is left out of cloud
+          backups, so removing the app or losing the phone also loses the diary.
+        </AppText>
+        <EraseEverything />
+      </Panel>
+      {Note && (
+        <Sheet title={openNote} onClose={() => setOpenNote(null)}>
+          <Note />
+        </Sheet>
+      )}
+    </StackScreen>
+  );
+}
