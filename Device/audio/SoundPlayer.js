@@ -1,0 +1,170 @@
+import { deadlineOf, fadeAt } from '../../Engine/meditation/sleepTimer';
+import { openLoudspeaker } from './loudspeaker';
+
+const LOAD_LIMIT_MS = 10000;
+const CHECK_INTERVAL_MS = 250;
+// A sound swapped for another this soon was only being tried out.
+const TRYING_OUT_MS = 10000;
+
+const IDLE = { sound: null, phase: 'idle', deadline: null };
+
+/**
+ * Plays one looping sound with a sleep timer, outside React. Android stops JavaScript timers when
+ * the screen locks, so everything that must happen on time is in `check`, which the player's own
+ * status events also call.
+ */
+export default class SoundPlayer {
+  /** `phase` is 'idle', 'loading', 'playing' or 'paused'. */
+  state = { ...IDLE, volume: 0.7, timer: 'off', unavailable: [] };
+  listeners = new Set();
+  speaker = null;
+  session = null;
+  interval = null;
+  pendingStops = 0;
+
+  /** `saveSession` gets { id, profileId, soundId, startedAt, playedMs }, at each pause and the end. */
+  constructor(saveSession) {
+    this.saveSession = saveSession;
+  }
+
+  subscribe = (listener) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  getState = () => this.state;
+
+  update(changes) {
+    this.state = { ...this.state, ...changes };
+    this.listeners.forEach((listener) => listener());
+  }
+
+  /** Plays or pauses a sound. `owner` is { id, profileId }, for a session that this starts. */
+  toggle(sound, owner) {
+    this.check();
+    const { sound: current, phase } = this.state;
+    if (sound !== current) this.start(sound, owner);
+    else if (phase === 'loading') this.stop();
+    else if (phase === 'playing') this.speaker.pause();
+    else this.speaker.play();
+    this.check();
+  }
+
+  setVolume(volume) {
+    this.update({ volume });
+    this.check();
+  }
+
+  setTimer(timer) {
+    this.check();
+    const isRunning = ['playing', 'paused'].includes(this.state.phase);
+    this.update({ timer, deadline: isRunning ? this.deadlineFor(timer) : null });
+    this.check();
+  }
+
+  /** Silences, saves the session, and only then pauses: pausing lets iOS suspend the app. */
+  async stop() {
+    if (!this.session) return;
+    const saving = this.save();
+    this.end();
+    this.pendingStops++;
+    await saving;
+    this.pendingStops--;
+    if (!this.session) this.speaker.release();
+  }
+
+  /** Stops without a record. */
+  abandon() {
+    if (!this.session) return;
+    this.end();
+    this.speaker.release();
+  }
+
+  check = (status) => {
+    const { phase, deadline, volume } = this.state;
+    const now = Date.now();
+    if (phase === 'idle') return this.silenceStrayPlay();
+    if (deadline !== null && now >= deadline) return this.stop();
+    if (status?.error) return this.fail();
+    this.speaker.setVolume(volume * fadeAt(deadline, now));
+    if (phase === 'loading') return this.playOnceLoaded(now);
+    this.followSpeaker(now);
+  };
+
+  start(sound, owner) {
+    if (this.session && this.playedMs() >= TRYING_OUT_MS) this.save();
+    this.session = {
+      ...owner,
+      soundId: sound.id,
+      startedAt: Date.now(),
+      earlierMs: 0,
+      since: null,
+    };
+    this.speaker ??= openLoudspeaker(this.check);
+    this.interval ??= setInterval(this.check, CHECK_INTERVAL_MS);
+    // A timer in minutes carries over to the new sound; the end of a track is that track's own.
+    const deadline = this.state.timer === 'track' ? null : this.state.deadline;
+    this.update({ sound, phase: 'loading', deadline });
+    this.speaker.load(sound);
+  }
+
+  playOnceLoaded(now) {
+    if (!this.speaker.isReady()) {
+      if (now - this.session.startedAt > LOAD_LIMIT_MS) this.fail();
+      return;
+    }
+    this.session.since = now;
+    this.update({
+      phase: 'playing',
+      deadline: this.state.deadline ?? this.deadlineFor(this.state.timer, now),
+    });
+    this.speaker.play();
+  }
+
+  /** Calls, headphones and the lock screen pause and play without asking JavaScript. */
+  followSpeaker(now) {
+    const isSounding = this.speaker.isSounding();
+    if (isSounding === (this.state.phase === 'playing')) return;
+    this.session.earlierMs = this.playedMs(now);
+    this.session.since = isSounding ? now : null;
+    this.update({ phase: isSounding ? 'playing' : 'paused' });
+    // A paused app may never wake again.
+    if (!isSounding) this.save();
+  }
+
+  /** The system resumes after a call, and a headset's button still works, after the sound has ended. */
+  silenceStrayPlay() {
+    if (this.pendingStops > 0 || !this.speaker?.isSounding()) return;
+    this.speaker.setVolume(0);
+    this.speaker.pause();
+  }
+
+  fail() {
+    this.update({ unavailable: [...this.state.unavailable, this.state.sound.id] });
+    this.stop();
+  }
+
+  end() {
+    this.speaker?.setVolume(0);
+    clearInterval(this.interval);
+    this.interval = null;
+    this.session = null;
+    this.update(IDLE);
+  }
+
+  deadlineFor(timer, now = Date.now()) {
+    return deadlineOf(timer, now, this.playedMs(now), this.state.sound.durationSec);
+  }
+
+  /** Time past the deadline never counts: nothing shows that sound came out while the app slept. */
+  playedMs(now = Date.now()) {
+    const { earlierMs, since } = this.session;
+    const until = Math.min(now, this.state.deadline ?? now);
+    return earlierMs + (since === null ? 0 : Math.max(0, until - since));
+  }
+
+  save() {
+    const { id, profileId, soundId, startedAt } = this.session;
+    return this.saveSession({ id, profileId, soundId, startedAt, playedMs: this.playedMs() });
+  }
+}

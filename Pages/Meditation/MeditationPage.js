@@ -1,0 +1,25 @@
+import ListPanel from '../../Components/ListPanel';
+import ListRow from '../../Components/ListRow';
+import TabScreen from '../../Components/TabScreen';
+import { BREATHING_PATTERNS } from '../../Engine/meditation/breathing';
+import RecentSessions from './RecentSessions';
+import SoundsPanel from './SoundsPanel';
+
+export default function MeditationPage({ navigation }) {
+  return (
+    <TabScreen title="Meditation">
+      <SoundsPanel />
+      <ListPanel title="Breathing" icon="weather-windy">
+        {Object.entries(BREATHING_PATTERNS).map(([pattern, { title, purpose }]) => (
+          <ListRow
+            key={pattern}
+            title={title}
+            detail={purpose}
+            onPress={() => navigation.navigate('Breathing', { pattern })}
+          />
+        ))}
+      </ListPanel>
+      <RecentSessions />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import EmptyState from '../../Components/EmptyState';
+import ListPanel from '../../Components/ListPanel';
+import ListRow from '../../Components/ListRow';
+import UnreadableMonths from '../../Components/UnreadableMonths';
+import { SOUNDS } from '../../Content/sounds';
+import { useRecentSessions } from '../../Context/meditation';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { fullDate } from '../../Engine/calendar/dateWords';
+import { BREATHING_PATTERNS } from '../../Engine/meditation/breathing';
+import { durationOf } from './durations';
+
+const SHOWN = 5;
+
+const titleOf = ({ kind, soundId, pattern }) =>
+  kind === 'sound'
+    ? SOUNDS.find(({ id }) => id === soundId).title
+    : `${BREATHING_PATTERNS[pattern].title} breathing`;
+
+export default function RecentSessions() {
+  const recent = useRecentSessions(useProfiles().profile.id, SHOWN);
+  if (!recent) return null;
+  return (
+    <>
+      <UnreadableMonths months={recent.unreadable} />
+      {recent.records.length === 0 ? (
+        <EmptyState
+          icon="meditation"
+          title="No sessions yet"
+          message="Finish a sound or a breathing guide, and it is listed here."
+        />
+      ) : (
+        <ListPanel title="Recent sessions" icon="history">
+          {recent.records.map((session) => (
+            <ListRow
+              key={session.id}
+              title={titleOf(session)}
+              detail={`${durationOf(session.durationSec)} · ${fullDate(session.date)}`}
+            />
+          ))}
+        </ListPanel>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import ListField from '../../Components/form/ListField';
+import IconButton from '../../Components/IconButton';
+import Panel from '../../Components/Panel';
+import PillButton from '../../Components/PillButton';
+import Tile from '../../Components/Tile';
+import TileGrid from '../../Components/TileGrid';
+import { SOUNDS } from '../../Content/sounds';
+import { soundPlayer, toggleSound, useSoundState } from '../../Context/meditation';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { TIMER_MINUTES } from '../../Engine/meditation/sleepTimer';
+import { colors, layout, TOUCH_SIZE } from '../../styles/theme';
+import { countdownOf } from './durations';
+import { useNow } from './useNow';
+
+const TIMER_OPTIONS = [
+  { value: 'off', label: 'Off' },
+  { value: 'track', label: 'End of track' },
+  ...TIMER_MINUTES.map((minutes) => ({ value: minutes, label: `${minutes} min` })),
+];
+const PHASE_WORDS = { loading: 'Loading', playing: 'Playing', paused: 'Paused' };
+
+function SoundTile({ sound, phase, isUnavailable, onPress }) {
+  const isOn = phase === 'playing' || phase === 'loading';
+  const action = isUnavailable ? 'Sound unavailable:' : isOn ? 'Pause' : 'Play';
+  return (
+    <Tile
+      icon={sound.icon}
+      cornerIcon={isUnavailable ? 'volume-off' : isOn ? 'pause-circle' : 'play-circle'}
+      title={sound.title}
+      detail={isUnavailable ? 'Sound unavailable' : (PHASE_WORDS[phase] ?? sound.category)}
+      label={`${action} ${sound.title}`}
+      color={colors.row}
+      isOn={isOn}
+      disabled={isUnavailable}
+      onPress={onPress}
+    />
+  );
+}
+
+function Volume({ volume }) {
+  const percent = Math.round(volume * 100);
+  const set = (next) => soundPlayer.setVolume(Math.min(100, Math.max(0, next)) / 100);
+  return (
+    <View style={layout.row}>
+      <IconButton icon="volume-minus" label="Quieter" onPress={() => set(percent - 10)} />
+      <Slider
+        aria-label="Volume"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        maximumValue={100}
+        step={1}
+        value={percent}
+        onValueChange={set}
+        minimumTrackTintColor={colors.mint}
+        maximumTrackTintColor={colors.outline}
+        thumbTintColor={colors.mint}
+        style={styles.slider}
+      />
+      <IconButton icon="volume-plus" label="Louder" onPress={() => set(percent + 10)} />
+    </View>
+  );
+}
+
+function TimeLeft({ deadline }) {
+  const seconds = Math.max(0, Math.round((deadline - useNow(500)) / 1000));
+  return (
+    <AppText variant="strong" color={colors.gold} role="timer" centred>
+      {countdownOf(seconds)} left
+    </AppText>
+  );
+}
+
+export default function SoundsPanel() {
+  const { profile } = useProfiles();
+  const { sound: current, phase, volume, timer, deadline, unavailable } = useSoundState();
+
+  return (
+    <Panel title="Sounds" icon="headphones">
+      <TileGrid>
+        {SOUNDS.map((sound) => (
+          <SoundTile
+            key={sound.id}
+            sound={sound}
+            phase={sound === current ? phase : 'idle'}
+            isUnavailable={unavailable.includes(sound.id)}
+            onPress={() => toggleSound(sound, profile.id)}
+          />
+        ))}
+      </TileGrid>
+      <View>
+        <Volume volume={volume} />
+        <ListField
+          icon="timer-sand"
+          label="Sleep timer"
+          options={TIMER_OPTIONS}
+          value={timer}
+          onChange={(next) => soundPlayer.setTimer(next)}
+        />
+      </View>
+      {deadline !== null && <TimeLeft key={deadline} deadline={deadline} />}
+      {current && (
+        <PillButton label="Stop" icon="stop" look="quiet" onPress={() => soundPlayer.stop()} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH_SIZE } });
