@@ -1,6 +1,8 @@
+import { useAdFreeMoment } from '../Context/adFreeMoments';
 import AppText from './AppText';
 
 export default function DisclaimerText() {
+  useAdFreeMoment();
   return (
     <>
       <AppText>

@@ -1,5 +1,4 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useImperativeHandle } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { backdrop, colors, layout, space, TOUCH_SIZE } from '../styles/theme';
@@ -9,16 +8,12 @@ import { RevealFieldContext, useFieldReveal } from './useFieldReveal';
 
 /**
  * A page: backdrop, header, scrolling panels, and a `footer` that stays above the keyboard.
- * Under a tab (`inTabs`), the tab bar already clears the home bar. `ref` offers `scrollToTop`.
+ * Under a tab (`inTabs`), the tab bar already clears the home bar.
  */
-export default function Screen({ title, onBack, actions, footer, inTabs, ref, children }) {
+export default function Screen({ title, onBack, actions, footer, inTabs, children }) {
   const insets = useSafeAreaInsets();
   const { reveal, scrollRef, contentRef, onLayout, onScroll } = useFieldReveal();
   const bottom = inTabs ? 0 : insets.bottom;
-
-  useImperativeHandle(ref, () => ({
-    scrollToTop: () => scrollRef.current.scrollTo({ y: 0, animated: false }),
-  }));
 
   return (
     <LinearGradient {...backdrop} style={[layout.fill, { paddingTop: insets.top }]}>

@@ -27,9 +27,11 @@ const round = (...corners) => Object.fromEntries(corners.map((corner) => [corner
 const styles = StyleSheet.create({
   track: { backgroundColor: colors.slate, borderRadius: radius.pill, padding: space.xs },
   trackInPanel: { backgroundColor: colors.navy },
+  // Paper squares a segment's inner corners, one by one.
   segment: {
     ...round('borderTopLeftRadius', 'borderBottomLeftRadius'),
     ...round('borderTopRightRadius', 'borderBottomRightRadius'),
+    borderRadius: radius.pill,
     borderColor: colors.clear,
     overflow: 'hidden',
   },

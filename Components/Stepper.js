@@ -3,16 +3,19 @@ import { layout } from '../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-/** A title between two arrows. An arrow with no handler is disabled. */
-export default function Stepper({ title, detail, unit, onPrevious, onNext }) {
+/** A title between two buttons, by default arrows through `unit`s. One with no handler is disabled. */
+export default function Stepper({
+  title,
+  detail,
+  unit,
+  previous = { icon: 'chevron-left', label: `Previous ${unit}` },
+  next = { icon: 'chevron-right', label: `Next ${unit}` },
+  onPrevious,
+  onNext,
+}) {
   return (
     <View style={layout.row}>
-      <IconButton
-        icon="chevron-left"
-        label={`Previous ${unit}`}
-        disabled={!onPrevious}
-        onPress={onPrevious}
-      />
+      <IconButton {...previous} disabled={!onPrevious} onPress={onPrevious} />
       <View style={layout.fill} aria-live="polite">
         <AppText variant="heading" role="heading" aria-level={2} centred tight>
           {title}
@@ -23,7 +26,7 @@ export default function Stepper({ title, detail, unit, onPrevious, onNext }) {
           </AppText>
         )}
       </View>
-      <IconButton icon="chevron-right" label={`Next ${unit}`} disabled={!onNext} onPress={onNext} />
+      <IconButton {...next} disabled={!onNext} onPress={onNext} />
     </View>
   );
 }

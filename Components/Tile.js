@@ -1,11 +1,19 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
-/** Half a row in a TileGrid. Without a `color` it is a panel of its own. */
-export default function Tile({ icon, title, detail, color = colors.slate, isOn, ...props }) {
+/** Half a row in a TileGrid. Inside a panel, give it a `color`. */
+export default function Tile({
+  icon,
+  cornerIcon,
+  title,
+  detail,
+  color = colors.slate,
+  isOn,
+  ...props
+}) {
   const ink = isOn ? colors.navy : undefined;
   return (
     <Tappable
@@ -13,7 +21,10 @@ export default function Tile({ icon, title, detail, color = colors.slate, isOn, 
       style={[styles.tile, { backgroundColor: isOn ? colors.mint : color }]}
       {...props}
     >
-      <Icon name={icon} size={28} color={ink} />
+      <View style={styles.icons}>
+        <Icon name={icon} size={28} color={ink} />
+        {cornerIcon && <Icon name={cornerIcon} size={28} color={ink ?? colors.mint} />}
+      </View>
       <AppText variant="strong" color={ink} maxFontSizeMultiplier={1.3}>
         {title}
       </AppText>
@@ -27,6 +38,7 @@ export default function Tile({ icon, title, detail, color = colors.slate, isOn, 
 }
 
 const styles = StyleSheet.create({
+  icons: { flexDirection: 'row', justifyContent: 'space-between' },
   tile: {
     flexBasis: '40%',
     flexGrow: 1,

@@ -7,6 +7,7 @@ import { eraseAll } from '../Storage/eraseAll';
 import { loadProfiles, removeProfile, storeProfile } from '../Storage/profileStore';
 import { outcomeOf } from '../Storage/records';
 import { attempt } from './attempt';
+import { soundPlayer } from './meditation';
 
 const ProfilesContext = createContext(null);
 
@@ -48,11 +49,15 @@ function actionsFor(setStored, isDetached) {
       ),
     deleteProfile: (profileId, activeId) =>
       attempt('Could not delete the profile', async () => {
+        if (soundPlayer.session?.profileId === profileId) soundPlayer.abandon();
         const profiles = await removeProfile(profileId);
         merge({ profiles });
         if (activeId === profileId) await setAppState({ activeProfileId: profiles[0].id });
       }),
-    eraseEverything: () => attempt('Could not delete everything', () => eraseAll().finally(reload)),
+    eraseEverything() {
+      soundPlayer.abandon();
+      return attempt('Could not delete everything', () => eraseAll().finally(reload));
+    },
   };
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'expo-crypto';
-import { useCallback } from 'react';
 import { timestamp } from '../Device/clock';
 import { report } from '../Device/report';
 import { monthOf, nearestCoveredDate } from '../Engine/calendar/dates';
@@ -10,15 +9,12 @@ import { outcomeOf } from '../Storage/records';
 import { attempt } from './attempt';
 import { useStored } from './useStored';
 
-/** Each of the months as { month, records, problem }; undefined while they load. */
-export function useDiaryMonths(profileId, months) {
-  const list = months.join();
-  const load = useCallback(
-    () => Promise.all(list.split(',').map((month) => diary.loadMonth(profileId, month))),
-    [profileId, list],
-  );
-  return useStored(diary.prefixOf(profileId), load);
-}
+const loadMonths = (profileId, months) =>
+  Promise.all(months.map((month) => diary.loadMonth(profileId, month)));
+
+/** Each of the months as { month, records, problem }. */
+export const useDiaryMonths = (profileId, months) =>
+  useStored(diary, loadMonths, profileId, months);
 
 /** A day's saved entry, and the unsaved form if the app was closed in the middle of an edit. */
 export async function openDay(day) {

@@ -4,19 +4,21 @@ import { toastProblem } from '../Device/toast';
 import { onChange } from '../Storage/records';
 
 /**
- * What `load` resolves to, loaded again whenever a key under `prefix` changes. It is undefined
- * until then, and never one profile's or month's records under another's name. Memoise `load`.
+ * What `load(profileId, ...details)` resolves to, loaded again whenever that profile's records in
+ * `store` change. It is undefined until then, and never the answer to an earlier question.
  */
-export function useStored(prefix, load) {
-  const [loaded, setLoaded] = useState(null);
+export function useStored(store, load, profileId, ...details) {
+  const question = JSON.stringify([profileId, ...details]);
+  const prefix = store.prefixOf(profileId);
+  const [answer, setAnswer] = useState(null);
 
   useEffect(() => {
     let latest = null;
     function refresh() {
-      const request = load();
+      const request = load(...JSON.parse(question));
       latest = request;
       request.then(
-        (value) => latest === request && setLoaded({ load, value }),
+        (value) => latest === request && setAnswer({ question, value }),
         (error) => {
           report(error);
           toastProblem('Could not read your records', 'Nothing was changed. Please try again.');
@@ -29,7 +31,7 @@ export function useStored(prefix, load) {
       latest = null;
       stopListening();
     };
-  }, [prefix, load]);
+  }, [prefix, load, question]);
 
-  return loaded?.load === load ? loaded.value : undefined;
+  return answer?.question === question ? answer.value : undefined;
 }

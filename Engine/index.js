@@ -9,3 +9,6 @@ export { fourPillars } from './saju/pillars';
 export { SAJU_KINDS, sajuReading } from './saju/readings/sajuReading';
 export { fortuneScore } from './score/fortuneScore';
 export { natalSigns } from './sky/natalSigns';
+export { compatibility } from './compatibility/compatibility';
+export { searchDreams } from './dreams/dreams';
+export { ASTROLOGY_KINDS, astrologyReading } from './sky/astrologyReading';

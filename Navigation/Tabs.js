@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../Components/AppText';
 import Icon from '../Components/Icon';
+import DiaryPage from '../Pages/Diary/DiaryPage';
 import FortunePage from '../Pages/Fortune/FortunePage';
 import HomePage from '../Pages/Home/HomePage';
+import MeditationPage from '../Pages/Meditation/MeditationPage';
 import { colors } from '../styles/theme';
 
 const Tab = createBottomTabNavigator();
@@ -12,6 +14,8 @@ const BAR_HEIGHT = 58;
 const TABS = {
   Home: { icon: 'weather-sunset-up', page: () => HomePage },
   Fortune: { icon: 'yin-yang', page: () => FortunePage },
+  Diary: { icon: 'notebook-outline', page: () => DiaryPage },
+  Meditation: { icon: 'meditation', page: () => MeditationPage },
 };
 
 export default function Tabs() {

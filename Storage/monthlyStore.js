@@ -25,7 +25,7 @@ export function monthlyStore(type, recordSchema) {
       .reverse();
   }
 
-  /** Whole months, newest first, until they hold `wanted` records. */
+  /** The newest `wanted` records, reading no more months than hold them. */
   async function loadRecent(profileId, wanted) {
     const stored = await storedMonths(profileId);
     const months = [];
@@ -35,10 +35,18 @@ export function monthlyStore(type, recordSchema) {
       count += months.at(-1).records.length;
     }
     return {
-      records: months.flatMap(({ records }) => [...records].reverse()),
+      records: months.flatMap(({ records }) => [...records].reverse()).slice(0, wanted),
       unreadable: months.filter(({ problem }) => problem),
-      hasMore: months.length < stored.length || count > wanted,
     };
+  }
+
+  /** The newest record that passes `isWanted`, or null. */
+  async function findLatest(profileId, isWanted) {
+    for (const month of await storedMonths(profileId)) {
+      const found = (await loadMonth(profileId, month)).records.findLast(isWanted);
+      if (found) return found;
+    }
+    return null;
   }
 
   /** Replaces the records of a date's month by `change(records)`. A month that is unreadable throws. */
@@ -51,5 +59,5 @@ export function monthlyStore(type, recordSchema) {
       return records;
     });
 
-  return { prefixOf, loadMonth, loadRecent, changeMonth };
+  return { prefixOf, loadMonth, storedMonths, loadRecent, findLatest, changeMonth };
 }

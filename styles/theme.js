@@ -30,6 +30,15 @@ export const elementLooks = {
   water: { color: '#8ec9ff', icon: 'water' },
 };
 
+/** From the lowest mood to the highest. */
+export const moodLooks = [
+  { color: '#c9b2ff', icon: 'emoticon-frown' },
+  { color: elementLooks.water.color, icon: 'emoticon-sad' },
+  { color: colors.text, icon: 'emoticon-neutral' },
+  { color: colors.mint, icon: 'emoticon-happy' },
+  { color: colors.gold, icon: 'emoticon-excited' },
+];
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { row: 10, panel: 15, chip: 20, pill: 999 };
 export const TOUCH_SIZE = 44;

@@ -24,3 +24,7 @@ export const readableBy = (read) =>
         return createError({ message: () => error.message });
       }
     });
+
+export function refuseIf(isFault, message) {
+  if (isFault) throw new RangeError(message);
+}

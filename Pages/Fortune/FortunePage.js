@@ -1,10 +1,41 @@
+import { useState } from 'react';
+import ListPanel from '../../Components/ListPanel';
+import ListRow from '../../Components/ListRow';
+import Segments from '../../Components/Segments';
 import TabScreen from '../../Components/TabScreen';
+import AstrologyView from '../Astrology/AstrologyView';
 import SajuView from '../Saju/SajuView';
+import CompatibilitySheet from './CompatibilitySheet';
+import { SYSTEMS } from './systems';
 
-export default function FortunePage() {
+export default function FortunePage({ navigation }) {
+  const [system, setSystem] = useState('saju');
+  const [isComparing, setIsComparing] = useState(false);
+
+  function addProfile() {
+    setIsComparing(false);
+    navigation.navigate('Profile');
+  }
+
   return (
     <TabScreen title="Fortune">
-      <SajuView />
+      <Segments options={SYSTEMS} value={system} onChange={setSystem} />
+      {system === 'saju' ? <SajuView /> : <AstrologyView />}
+      <ListPanel>
+        <ListRow
+          icon="account-heart-outline"
+          title="Compatibility"
+          detail="Compare two profiles"
+          onPress={() => setIsComparing(true)}
+        />
+      </ListPanel>
+      {isComparing && (
+        <CompatibilitySheet
+          system={system}
+          onAddProfile={addProfile}
+          onClose={() => setIsComparing(false)}
+        />
+      )}
     </TabScreen>
   );
 }

@@ -1,14 +1,25 @@
 import { useMemo } from 'react';
+import AdSlot from '../../Components/AdSlot';
 import ScoreSummary from '../../Components/ScoreSummary';
 import TabScreen from '../../Components/TabScreen';
 import TablesEnd from '../../Components/TablesEnd';
+import Tile from '../../Components/Tile';
+import TileGrid from '../../Components/TileGrid';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { useFortuneDate } from '../../Context/TodayContext';
 import { datesFrom, LAST_DATE } from '../../Engine/calendar/dates';
 import { weekdayAndDate } from '../../Engine/calendar/dateWords';
 import { dailyGlance } from '../../Engine/saju/readings/dailyGlance';
-import { scorerFor } from '../../Engine/score/fortuneScore';
+import { bandOf, scorerFor } from '../../Engine/score/fortuneScore';
+import LogToday from './LogToday';
 import WeekAhead from './WeekAhead';
+
+const SHORTCUTS = [
+  { page: 'Tarot', title: 'Tarot of the day', icon: 'cards-outline' },
+  { page: 'Meditation', title: 'Meditation', icon: 'meditation' },
+  { page: 'Dreams', title: 'Dreams', icon: 'weather-night' },
+  { page: 'Insights', title: 'Insights', icon: 'lightbulb-on-outline' },
+];
 
 export default function HomePage({ navigation }) {
   const { profile, chart } = useProfiles();
@@ -24,10 +35,21 @@ export default function HomePage({ navigation }) {
       <ScoreSummary
         score={glance.score}
         headline={glance.headline}
-        note={glance.scoreNote}
+        note={bandOf(glance.score.total) === 'steady' ? null : glance.scoreNote}
         onOpen={() => navigation.navigate('Daily')}
       />
       <WeekAhead scores={week} onOpen={(date) => navigation.navigate('Daily', { date })} />
+      <LogToday
+        profileId={profile.id}
+        question={glance.question}
+        onOpen={(day) => navigation.navigate('Entry', day)}
+      />
+      <TileGrid>
+        {SHORTCUTS.map(({ page, ...tile }) => (
+          <Tile key={page} {...tile} onPress={() => navigation.navigate(page)} />
+        ))}
+      </TileGrid>
+      <AdSlot placement="home" />
     </TabScreen>
   );
 }

@@ -25,7 +25,6 @@ const SEX_OPTIONS = [
 ];
 
 const goHome = (navigation) => navigation.popTo('Tabs', { screen: 'Home' });
-const goBack = (navigation) => navigation.goBack();
 
 export default function ProfilePage({ navigation, route }) {
   const today = useFortuneDate();
@@ -33,14 +32,14 @@ export default function ProfilePage({ navigation, route }) {
   const [existing] = useState(() => profiles.find(({ id }) => id === route.params?.profileId));
   // Fixed when the form opens, so that a double tap or a retry cannot make two profiles.
   const [identity] = useState(() => existing ?? { id: randomUUID(), createdAt: timestamp() });
-  const [leaveBy, setLeaveBy] = useState(null);
+  const [isDone, setIsDone] = useState(false);
   const form = useCheckedForm(profileSchema, formValuesOf(existing), { today });
   const isFirst = route.name === 'FirstProfile';
 
   async function save(values) {
     if (!(await saveProfile({ ...identity, ...profileFieldsOf(values, today) }))) return;
     if (!existing) await switchProfile(identity.id);
-    if (!isFirst) setLeaveBy(() => goHome);
+    setIsDone(true);
   }
 
   return (
@@ -69,11 +68,11 @@ export default function ProfilePage({ navigation, route }) {
         <BirthFields />
         <PlaceFields />
         <OptionalFields />
-        {existing && (
-          <DeleteProfile profile={existing} onDeleted={() => setLeaveBy(() => goBack)} />
-        )}
+        {existing && <DeleteProfile profile={existing} onDeleted={() => setIsDone(true)} />}
       </Screen>
-      {!isFirst && <LeaveGuard hasChanges={form.formState.isDirty} leaveBy={leaveBy} />}
+      {!isFirst && (
+        <LeaveGuard hasChanges={form.formState.isDirty} isDone={isDone} leave={goHome} />
+      )}
     </FormProvider>
   );
 }

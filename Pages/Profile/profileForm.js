@@ -1,6 +1,6 @@
 // The profile form's values, their rules, and the way between them and a stored profile.
 import { object } from 'yup';
-import { ifReadable, readableBy } from '../../Components/form/readable';
+import { ifReadable, readableBy, refuseIf } from '../../Components/form/readable';
 import { dateFromParts } from '../../Engine/calendar/dates';
 import { placeLabel, searchPlaces } from '../../Engine/places/places';
 import { MAX_NAME_LENGTH } from '../../Engine/profile/choices';
@@ -81,10 +81,6 @@ function readOffset(values, today) {
   if (values.chosenOffset !== null) return values.chosenOffset;
   const offsets = placeOffsets(values, today);
   return offsets.length === 1 ? offsets[0] : offsets.find((one) => one === values.repeatedOffset);
-}
-
-function refuseIf(isFault, message) {
-  if (isFault) throw new RangeError(message);
 }
 
 function checkPlace({ placeText, place, chosenOffset }) {

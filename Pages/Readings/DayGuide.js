@@ -1,12 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
 import Panel from '../../Components/Panel';
+import PillButton from '../../Components/PillButton';
 import Reason from '../../Components/reading/Reason';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { useToday } from '../../Context/TodayContext';
 import { BREATHING_PATTERNS } from '../../Engine/meditation/breathing';
 import { listed } from '../../Engine/text/phrases';
 import { colors, layout, radius } from '../../styles/theme';
 
-export default function DayGuide({ reading: { bestHours, colour, breathing, question } }) {
+export default function DayGuide({ reading: { date, bestHours, colour, breathing, question } }) {
+  const navigation = useNavigation();
+  const { profile } = useProfiles();
+  const today = useToday();
   return (
     <>
       <Panel title="Best hours" icon="clock-outline">
@@ -24,9 +31,21 @@ export default function DayGuide({ reading: { bestHours, colour, breathing, ques
         <AppText>
           {BREATHING_PATTERNS[breathing.pattern].title} breathing. {breathing.why}
         </AppText>
+        <PillButton
+          label="Start breathing"
+          look="quiet"
+          onPress={() => navigation.navigate('Breathing', { pattern: breathing.pattern })}
+        />
       </Panel>
       <Panel title="For this evening" icon="weather-night">
         <AppText>{question}</AppText>
+        {date <= today && (
+          <PillButton
+            label="Answer in the diary"
+            look="quiet"
+            onPress={() => navigation.navigate('Entry', { profileId: profile.id, date })}
+          />
+        )}
       </Panel>
     </>
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { lunarToSolar, parseTypedDate, parseTypedTime } from '../../Engine';
 import { addMonths, dateOfDay, dayNumber, weekdayOf } from '../../Engine/calendar/dates';
 import { parseTypedNumber } from '../../Engine/input/typedNumber';

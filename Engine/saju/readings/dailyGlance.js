@@ -3,7 +3,6 @@ import headlines from '../../../Content/saju/daily/headlines.json';
 import questions from '../../../Content/saju/daily/questions.json';
 import { coveredDayNumber } from '../../calendar/dates';
 import { scorerFor } from '../../score/fortuneScore';
-import { signed } from '../../text/phrases';
 import { wrap } from '../../wrap';
 import { pillarOfDay } from '../cycle';
 import { influenceOf, TONE_LEANS } from '../influence';
@@ -12,16 +11,15 @@ import { chartOffset, rotation } from './rotation';
 const MIDDLE = 50;
 
 /** One sentence for the days when the total points away from the reading's tone. */
-function scoreNote({ total, base, moon, pillar }, tone) {
+function scoreNote({ total, base, moon }, tone) {
   const lean = TONE_LEANS[tone];
   if ((total - MIDDLE) * lean >= 0) return null;
   const cause =
     (base - MIDDLE) * lean <= moon * lean
-      ? `its chance part came up ${lean > 0 ? 'low' : 'high'}, at ${base}`
-      : `the Moon’s sign counts ${signed(moon)}`;
-  return lean > 0
-    ? `This ${pillar.hanja} day suits you better than its score of ${total} suggests, as ${cause}.`
-    : `This ${pillar.hanja} day asks more of you than its score of ${total} suggests, as ${cause}.`;
+      ? `the chance part came up ${lean > 0 ? 'low' : 'high'}, at ${base}`
+      : `the Moon’s sign ${moon < 0 ? 'takes off' : 'adds'} ${Math.abs(moon)} points`;
+  const verdict = lean > 0 ? 'suits you better' : 'asks more of you';
+  return `The day ${verdict} than its score of ${total} suggests, as ${cause}.`;
 }
 
 export function dailyGlance(chart, profile, date) {

@@ -51,7 +51,7 @@ export function colourFor(chart, { stem, branch }, day) {
 
 export function breathingFor({ tone, contacts: [contact] }) {
   if (tone === 'slow') {
-    return { pattern: '4-7-8', why: 'A long breath out unwinds a slower day.' };
+    return { pattern: '4-7-8', why: 'A long breath out unwinds an uphill day.' };
   }
   if (contact && CONTACT_LEANS[contact.kind] < 0) {
     const name = termName('contact', contact.kind);

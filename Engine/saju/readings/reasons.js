@@ -20,7 +20,8 @@ const ROLE_PHRASES = {
   draining: 'a draining element',
   adverse: 'an adverse element',
 };
-const TONE_PHRASES = { easy: 'an easy', steady: 'a steady', slow: 'a slower' };
+// Not the score's words (bright, steady, slower), since a tone and a score can differ.
+const TONE_PHRASES = { easy: 'a supportive', steady: 'an even', slow: 'an uphill' };
 
 /** "辛 Metal" */
 export const withElement = ({ hanja, element }) => `${hanja} ${elementName(element)}`;

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import Icon from '../../Components/Icon';
+import ListPanel from '../../Components/ListPanel';
+import ListRow from '../../Components/ListRow';
+import Notice from '../../Components/Notice';
+import Panel from '../../Components/Panel';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { signChangeNote } from '../../Engine/sky/astrologyReading';
+import { natalSigns, SIGN_NAMES } from '../../Engine/sky/natalSigns';
+import { capitalised } from '../../Engine/text/phrases';
+import { colors, layout, radius, space } from '../../styles/theme';
+import { ASTROLOGY_CARDS } from './astrologyCards';
+
+function Sign({ point, sign }) {
+  const name = SIGN_NAMES[sign];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${capitalised(point)} sign: ${name}`}
+      style={styles.sign}
+    >
+      <AppText variant="caption" tight>
+        {capitalised(point)}
+      </AppText>
+      <Icon name={`zodiac-${name.toLowerCase()}`} size={40} />
+      <AppText variant="label" maxFontSizeMultiplier={1.1}>
+        {name}
+      </AppText>
+    </View>
+  );
+}
+
+export default function AstrologyView() {
+  const navigation = useNavigation();
+  const { profile } = useProfiles();
+  const signs = natalSigns(profile);
+  const notes = [signChangeNote(profile, 'sun'), signChangeNote(profile, 'moon')].filter(Boolean);
+
+  return (
+    <>
+      <Panel style={styles.panel}>
+        <View style={styles.signs}>
+          {Object.entries(signs).map(
+            ([point, sign]) => sign !== null && <Sign key={point} point={point} sign={sign} />,
+          )}
+        </View>
+        {notes.map((note) => (
+          <Notice key={note}>{note}</Notice>
+        ))}
+        {signs.rising === null && (
+          <AppText variant="note">
+            A third sign needs a birth time and a town from the list.
+          </AppText>
+        )}
+      </Panel>
+      <ListPanel>
+        {Object.entries(ASTROLOGY_CARDS).map(([kind, card]) => (
+          <ListRow
+            key={kind}
+            {...card}
+            onPress={() => navigation.navigate('AstrologyReading', { kind })}
+          />
+        ))}
+      </ListPanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: space.md },
+  signs: { flexDirection: 'row', gap: space.sm },
+  sign: {
+    ...layout.centred,
+    flex: 1,
+    gap: space.xs,
+    paddingVertical: space.md,
+    borderRadius: radius.row,
+    backgroundColor: colors.navy,
+  },
+});

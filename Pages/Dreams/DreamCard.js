@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import AppText from '../../Components/AppText';
+import ChoiceChip from '../../Components/ChoiceChip';
+import Panel from '../../Components/Panel';
+import { DREAM_THEMES, dreamById } from '../../Engine/dreams/dreams';
+import { layout } from '../../styles/theme';
+
+export default function DreamCard({ dream: { keyword, theme, meaning, related } }) {
+  const navigation = useNavigation();
+  return (
+    <Panel title={keyword} icon={DREAM_THEMES.find(({ id }) => id === theme).icon}>
+      <AppText>{meaning}</AppText>
+      <AppText variant="note">Related dreams</AppText>
+      <View style={layout.wrap}>
+        {related.map((id) => (
+          <ChoiceChip
+            key={id}
+            label={dreamById(id).keyword}
+            onPress={() => navigation.push('Dream', { id })}
+          />
+        ))}
+      </View>
+    </Panel>
+  );
+}

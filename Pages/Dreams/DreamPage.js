@@ -1,0 +1,11 @@
+import StackScreen from '../../Components/StackScreen';
+import { dreamById } from '../../Engine/dreams/dreams';
+import DreamCard from './DreamCard';
+
+export default function DreamPage({ route }) {
+  return (
+    <StackScreen title="Dreams">
+      <DreamCard dream={dreamById(route.params.id)} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,4 @@
+export const SYSTEMS = [
+  { value: 'saju', label: 'Saju' },
+  { value: 'astrology', label: 'Astrology' },
+];

@@ -1,0 +1,22 @@
+import AppText from '../../Components/AppText';
+import Panel from '../../Components/Panel';
+import PillButton from '../../Components/PillButton';
+import { useDiaryMonths } from '../../Context/diary';
+import { useToday } from '../../Context/TodayContext';
+import { monthOf } from '../../Engine/calendar/dates';
+
+export default function LogToday({ profileId, question, onOpen }) {
+  const today = useToday();
+  const [month] = useDiaryMonths(profileId, [monthOf(today)]) ?? [];
+  const isLogged = month?.records.some(({ date }) => date === today);
+  return (
+    <Panel title="Log today">
+      <AppText>{question}</AppText>
+      <PillButton
+        label={isLogged ? 'Edit today’s entry' : 'Write today’s entry'}
+        icon={isLogged ? 'check' : 'pencil-outline'}
+        onPress={() => onOpen({ profileId, date: today })}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import Segments from '../../Components/Segments';
+import StackScreen from '../../Components/StackScreen';
+import EncyclopediaView from './EncyclopediaView';
+import PersonalityView from './PersonalityView';
+
+const VIEWS = [
+  { value: 'personality', label: 'Personality' },
+  { value: 'encyclopedia', label: 'Encyclopedia' },
+];
+
+export default function InsightsPage() {
+  const [view, setView] = useState('personality');
+  return (
+    <StackScreen title="Insights">
+      <Segments options={VIEWS} value={view} onChange={setView} />
+      {view === 'personality' ? <PersonalityView /> : <EncyclopediaView />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
+import LeaveGuard from '../../Components/form/LeaveGuard';
+import LinkButton from '../../Components/LinkButton';
+import Panel from '../../Components/Panel';
+import StackScreen from '../../Components/StackScreen';
+import Tappable from '../../Components/Tappable';
+import questions from '../../Content/insights/quiz.json';
+import { useProfiles } from '../../Context/ProfilesContext';
+import { typeFromAnswers } from '../../Engine/insights/personality';
+import { colors, layout, radius } from '../../styles/theme';
+
+export default function QuizPage() {
+  const { profile, saveProfile } = useProfiles();
+  const [letters, setLetters] = useState([]);
+  const [isSaved, setIsSaved] = useState(false);
+  const { question, answers } = questions[letters.length];
+
+  async function answer(letter) {
+    const chosen = [...letters, letter];
+    if (chosen.length < questions.length) return setLetters(chosen);
+    // If the save fails, the last question stays, to be answered again.
+    if (await saveProfile({ ...profile, personalityType: typeFromAnswers(chosen) }))
+      setIsSaved(true);
+  }
+
+  return (
+    <StackScreen title="Personality type">
+      <Panel>
+        <AppText variant="note">
+          Question {letters.length + 1} of {questions.length}
+        </AppText>
+        <View style={styles.track}>
+          <View
+            style={[
+              styles.progress,
+              { width: `${((letters.length + 1) * 100) / questions.length}%` },
+            ]}
+          />
+        </View>
+        <AppText variant="heading" role="heading" aria-level={2} aria-live="polite">
+          {question}
+        </AppText>
+        {answers.map(({ letter, text }) => (
+          <Tappable key={text} label={text} onPress={() => answer(letter)} style={layout.inset}>
+            <AppText>{text}</AppText>
+          </Tappable>
+        ))}
+        {letters.length > 0 && (
+          <LinkButton label="Previous question" onPress={() => setLetters(letters.slice(0, -1))} />
+        )}
+      </Panel>
+      <LeaveGuard hasChanges={letters.length > 0} isDone={isSaved} />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.navy, overflow: 'hidden' },
+  progress: { height: '100%', backgroundColor: colors.gold },
+});
