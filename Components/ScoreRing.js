@@ -12,7 +12,7 @@ const TRACK = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE, fill
 export default function ScoreRing({ score, name }) {
   return (
     <View accessible role="img" aria-label={`${name}: ${score} of 100`} style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={styles.arc}>
+      <Svg width={SIZE} height={SIZE} style={styles.arc} aria-hidden>
         <Circle {...TRACK} stroke={colors.navy} />
         <Circle
           {...TRACK}

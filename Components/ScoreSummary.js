@@ -14,9 +14,10 @@ const BAND_TITLES = { bright: 'A bright day', steady: 'A steady day', slower: 'A
 /** The day's score beside its headline, which `onOpen` makes a way into the Daily reading. */
 export default function ScoreSummary({ score, headline, note, onOpen }) {
   const [isExplained, setIsExplained] = useState(false);
+  const title = BAND_TITLES[bandOf(score.total)];
   const words = (
     <>
-      <AppText variant="title">{BAND_TITLES[bandOf(score.total)]}</AppText>
+      <AppText variant="title">{title}</AppText>
       <AppText>{headline}</AppText>
     </>
   );
@@ -27,7 +28,7 @@ export default function ScoreSummary({ score, headline, note, onOpen }) {
         <ScoreRing score={score.total} name="Fortune score" />
         <View style={styles.words}>
           {onOpen ? (
-            <Tappable label={`${headline} Open the Daily reading`} onPress={onOpen}>
+            <Tappable label={`${title}. ${headline} Open the Daily reading`} onPress={onOpen}>
               {words}
             </Tappable>
           ) : (

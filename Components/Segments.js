@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
-import { colors, radius, space, TIGHT_SCALE, typography } from '../styles/theme';
+import { colors, PAGE_WIDTH, radius, space, TIGHT_SCALE, typography } from '../styles/theme';
 import { selectedLabel } from './selectedLabel';
 
 /** `options` are { value, label }. `inPanel` darkens the track to stand out from a panel. */
@@ -38,6 +38,8 @@ const styles = StyleSheet.create({
   label: {
     fontWeight: typography.label.fontWeight,
     paddingVertical: 3,
-    marginHorizontal: -space.md,
+    // Paper's side padding would cut "12 months" short on a small phone.
+    marginHorizontal: -space.lg,
+    maxWidth: PAGE_WIDTH,
   },
 });

@@ -1,7 +1,10 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../styles/theme';
 
-/** The base of every control: a thumb's size, a name, and a visible press. */
+/**
+ * The base of every control: a thumb's size, a name, and a visible press. The name must hold the
+ * visible words in their order, since voice control goes by them.
+ */
 export default function Tappable({ label, role = 'button', style, ...props }) {
   return (
     <Pressable

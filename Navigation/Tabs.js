@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import AppText from '../Components/AppText';
 import Icon from '../Components/Icon';
 import DiaryPage from '../Pages/Diary/DiaryPage';
@@ -7,6 +8,9 @@ import FortunePage from '../Pages/Fortune/FortunePage';
 import HomePage from '../Pages/Home/HomePage';
 import MeditationPage from '../Pages/Meditation/MeditationPage';
 import { colors } from '../styles/theme';
+
+// Phones have this on already. On the web it takes hidden tabs out of the keyboard's reach.
+enableScreens();
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;

@@ -40,7 +40,10 @@ export function elementRoles(pillars, balance, strength) {
   const remedy = ranking[0];
 
   const season = CLIMATES[pillars.month.branch.hanja];
-  const climate = season && balance[season.element] < HELPFUL.climateShare ? season : null;
+  // A very weak or very strong day master has a more urgent need than the weather.
+  const isExtreme = strength.level === 'veryWeak' || strength.level === 'veryStrong';
+  const climate =
+    season && !isExtreme && balance[season.element] < HELPFUL.climateShare ? season : null;
   if (climate) {
     // Climate tempers the ranking: it lifts its element two places, so never from last to first.
     const from = ranking.indexOf(climate.element);

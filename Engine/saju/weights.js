@@ -23,6 +23,8 @@ export const STRENGTH = {
   /** From this score the day master needs an outlet more than it needs support. */
   middle: 50,
   borderline: 2,
+  /** Within this of 0 or 100, some schools read a following structure instead. */
+  oneSided: 5,
 };
 
 export const HELPFUL = {

@@ -17,7 +17,7 @@ export default function WeekAhead({ scores, onOpen }) {
         {scores.map(({ date, total }, index) => (
           <Tappable
             key={date}
-            label={`${weekdayAndDate(date)}, score ${total}`}
+            label={`Score ${total}, ${weekdayAndDate(date)}`}
             onPress={() => onOpen(date)}
             style={styles.day}
           >

@@ -12,7 +12,7 @@ const CENTRE = { cx: SIZE / 2, cy: SIZE / 2 };
 export default function BreathCircle({ fullness, count }) {
   return (
     <View style={styles.circle}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill} aria-hidden>
         <Circle {...CENTRE} r={FULL} fill={colors.navy} stroke={colors.mintDim} strokeWidth={2} />
         <Circle {...CENTRE} r={EMPTY + (FULL - EMPTY) * fullness} fill={colors.mint} />
       </Svg>

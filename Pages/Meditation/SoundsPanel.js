@@ -24,14 +24,14 @@ const PHASE_WORDS = { loading: 'Loading', playing: 'Playing', paused: 'Paused' }
 
 function SoundTile({ sound, phase, isUnavailable, onPress }) {
   const isOn = phase === 'playing' || phase === 'loading';
-  const action = isUnavailable ? 'Sound unavailable:' : isOn ? 'Pause' : 'Play';
+  const detail = isUnavailable ? 'Sound unavailable' : (PHASE_WORDS[phase] ?? sound.category);
   return (
     <Tile
       icon={sound.icon}
       cornerIcon={isUnavailable ? 'volume-off' : isOn ? 'pause-circle' : 'play-circle'}
       title={sound.title}
-      detail={isUnavailable ? 'Sound unavailable' : (PHASE_WORDS[phase] ?? sound.category)}
-      label={`${action} ${sound.title}`}
+      detail={detail}
+      label={`${isOn ? 'Pause' : 'Play'} ${sound.title}, ${detail}`}
       color={colors.row}
       isOn={isOn}
       disabled={isUnavailable}

@@ -34,7 +34,7 @@ export default function CycleRail({ cycles, selected, onSelect }) {
             key={cycle.index}
             role="tab"
             aria-selected={isSelected}
-            label={`From age ${age}: ${cycle.pillar.hanja} ${pillarAnimal(cycle.pillar)}`}
+            label={`${pillarAnimal(cycle.pillar)} cycle and its starting age: ${cycle.pillar.hanja}, ${age}`}
             onPress={() => onSelect(cycle)}
             style={styles.stop}
           >

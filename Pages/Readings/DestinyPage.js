@@ -48,7 +48,9 @@ export default function DestinyPage() {
           </Hanja>
         </TermButton>
         <View style={layout.fill}>
-          <AppText variant="title">{reading.headline}</AppText>
+          <AppText variant="title" tight>
+            {reading.headline}
+          </AppText>
           <AppText>{reading.tagline}</AppText>
         </View>
       </Panel>

@@ -2,7 +2,8 @@ import AppText from '../../Components/AppText';
 import Panel from '../../Components/Panel';
 import StackScreen from '../../Components/StackScreen';
 import WeekGrid from '../../Components/WeekGrid';
-import { dayAndMonth, fullDate, weekdayAndDate } from '../../Engine/calendar/dateWords';
+import { dateParts } from '../../Engine/calendar/dates';
+import { dayAndMonth, fullDate, monthName, weekdayName } from '../../Engine/calendar/dateWords';
 import { bandOf } from '../../Engine/score/fortuneScore';
 import { colors } from '../../styles/theme';
 import Headline from './Headline';
@@ -20,7 +21,7 @@ function describeDay({ date, total }) {
   const look = BAND_LOOKS[bandOf(total)];
   return {
     ...look,
-    label: `${weekdayAndDate(date)}, score ${total}`,
+    label: `${weekdayName(date)}, ${monthName(date)} ${dateParts(date).day}: ${total} of 100`,
     content: (
       <AppText variant="caption" color={look.ink} tight>
         {total}

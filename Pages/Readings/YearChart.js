@@ -4,7 +4,7 @@ import Hanja from '../../Components/Hanja';
 import Panel from '../../Components/Panel';
 import Tappable from '../../Components/Tappable';
 import { nearestCoveredDate } from '../../Engine/calendar/dates';
-import { briefDate, dayAndMonth } from '../../Engine/calendar/dateWords';
+import { briefDate } from '../../Engine/calendar/dateWords';
 import { tonePhrase } from '../../Engine/saju/readings/reasons';
 import { signed } from '../../Engine/text/phrases';
 import { colors, radius, space } from '../../styles/theme';
@@ -23,7 +23,7 @@ export default function YearChart({ months, today, onOpen }) {
         {months.map(({ pillar, start, lastDate, points, tone }) => (
           <Tappable
             key={start.date}
-            label={`From ${dayAndMonth(start.date)}: ${tonePhrase(tone, 'month')}, ${signed(points)}`}
+            label={`${signed(points)}, ${pillar.hanja}, ${briefDate(start.date)} onward: ${tonePhrase(tone, 'month')}`}
             disabled={
               nearestCoveredDate(lastDate) < start.date || nearestCoveredDate(start.date) > lastDate
             }

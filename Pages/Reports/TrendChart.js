@@ -81,7 +81,7 @@ export default function TrendChart({ field, periods, values, average }) {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <Svg width={width} height={HEIGHT}>
+        <Svg width={width} height={HEIGHT} aria-hidden>
           {marks.map((mark) => (
             <G key={mark}>
               <Line

@@ -15,6 +15,7 @@ function Character({ position, character, god }) {
   const { color } = elementLooks[element];
   const english = kind === 'stem' ? elementName(element) : characterName(character);
   const godLabel = god ? termName('god', god) : 'You';
+  const names = `${hanja} ${hangul} ${english}`;
   const caption = (
     <View style={styles.god}>
       <AppText variant="caption" centred tight>
@@ -24,7 +25,7 @@ function Character({ position, character, god }) {
   );
   return (
     <TermButton
-      label={`${capitalised(position)} ${kind}: ${hanja} ${hangul}, ${characterName(character)}, ${godLabel}`}
+      label={`${capitalised(position)} ${kind}: ${kind === 'stem' ? `${godLabel}, ${names}` : `${names}, ${godLabel}`}`}
       terms={[
         [kind, hanja],
         god ? ['god', god] : ['concept', 'dayMaster'],

@@ -38,7 +38,7 @@ export default function SpreadCards({ reading }) {
     ) : (
       <Tappable
         key={card.cardId}
-        label={`Reveal: ${position}`}
+        label={`${position}: tap to reveal`}
         onPress={() => revealCard(reading, index)}
         style={styles.card}
       >

@@ -230,7 +230,14 @@ describe('strength and the helpful element', () => {
     ],
     ['Earth loads it, so more Wood shares the load', '戊戌 壬戌 甲辰 乙丑', 'weak', 'wood'],
     ['Fire spends it, so Water refills it', '丙午 癸巳 甲午 丁卯', 'weak', 'water'],
-    ['midwinter Metal wants Fire before all', '庚申 己丑 庚申 辛酉', 'veryStrong', 'fire'],
+    ['midwinter Water with outlets wants Fire first', '乙卯 戊子 壬申 甲辰', 'strong', 'fire'],
+    [
+      'a blaze is let out into Earth, not fought with Water',
+      '丙午 甲午 丙午 甲午',
+      'veryStrong',
+      'earth',
+    ],
+    ['a faint Fire needs Wood, even in midsummer', '己丑 辛未 丙辰 壬辰', 'veryWeak', 'wood'],
   ])('%s', (_, text, level, helpful) => {
     const pillars = pillarsOf(text);
     const strength = dayMasterStrength(pillars);

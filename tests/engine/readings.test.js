@@ -129,7 +129,7 @@ describe.each(profiles.slice(0, 12))('a year of days for $birthDate', (profile) 
     for (const day of days) {
       const { total, element } = day.score;
       const isOpposed = (element >= 3 && total < 50) || (element <= -3 && total > 50);
-      expect(bodyOf(day).includes(`its score of ${total}`)).toBe(isOpposed);
+      expect(new RegExp(`the score [a-z ]+ ${total} because`).test(bodyOf(day))).toBe(isOpposed);
     }
   });
 });

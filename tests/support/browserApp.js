@@ -25,9 +25,20 @@ export function drive(page) {
         sessionStorage.seeded = true;
         Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value));
       }, stored);
+      // expo-audio never attaches its element to the page, so it is caught as it is made.
+      await page.addInitScript(() => {
+        window.Audio = new Proxy(Audio, {
+          construct: (target, values) => (window.lastAudio = new target(...values)),
+        });
+      });
       await page.goto(url);
     },
 
+    audio: () =>
+      page.evaluate(() => {
+        const { paused, volume, loop, currentTime } = window.lastAudio;
+        return { paused, volume, loop, currentTime };
+      }),
     keys: () => page.evaluate(() => Object.keys(localStorage).sort()),
     read: (key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name))?.data, key),
 

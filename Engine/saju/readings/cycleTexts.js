@@ -5,7 +5,7 @@ import { influenceOf } from '../influence';
 import { cycleOn } from '../luck';
 import { godReason, toneReason } from './reasons';
 
-const ageBand = (age) => (age < 18 ? 'young' : age < 60 ? 'adult' : 'later');
+const ageBand = (startAge) => (startAge < 15 ? 'young' : startAge < 60 ? 'adult' : 'later');
 
 function told(chart, cycle) {
   const { pillar, startAge, startDate } = cycle;

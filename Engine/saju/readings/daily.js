@@ -6,10 +6,11 @@ import themes from '../../../Content/saju/daily/themes.json';
 import undertones from '../../../Content/saju/daily/undertones.json';
 import work from '../../../Content/saju/daily/work.json';
 import { sentences } from '../../text/phrases';
-import { termName } from '../names';
+
 import { bestHours, breathingFor, colourFor } from './dailyGuide';
 import { dailyGlance } from './dailyGlance';
 import {
+  adviceReason,
   areaReason,
   contactEntry,
   godReason,
@@ -74,7 +75,7 @@ export function dailyReading(chart, profile, date) {
         id: 'action',
         title: 'One thing to do',
         text: pick((step) => actions[step.stemGod]),
-        why: `A small use for ${pillar.stem.hanja}, your ${termName('god', today.stemGod)}.`,
+        why: adviceReason(today, 'day'),
       },
     ],
     bestHours: bestHours(chart, pillar),

@@ -14,12 +14,10 @@ const MIDDLE = 50;
 function scoreNote({ total, base, moon }, tone) {
   const lean = TONE_LEANS[tone];
   if ((total - MIDDLE) * lean >= 0) return null;
-  const cause =
-    (base - MIDDLE) * lean <= moon * lean
-      ? `the chance part came up ${lean > 0 ? 'low' : 'high'}, at ${base}`
-      : `the Moon’s sign ${moon < 0 ? 'takes off' : 'adds'} ${Math.abs(moon)} points`;
-  const verdict = lean > 0 ? 'suits you better' : 'asks more of you';
-  return `The day ${verdict} than its score of ${total} suggests, as ${cause}.`;
+  const isByChance = (base - MIDDLE) * lean <= moon * lean;
+  return lean > 0
+    ? `The day itself suits you; the score is only ${total} because ${isByChance ? 'its chance part came up low' : 'the Moon is at odds with your Sun sign'}.`
+    : `The day itself asks for some effort; the score reaches ${total} because ${isByChance ? 'its chance part came up high' : 'the Moon favours your Sun sign'}.`;
 }
 
 export function dailyGlance(chart, profile, date) {

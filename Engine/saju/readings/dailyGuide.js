@@ -27,11 +27,12 @@ export function bestHours(chart, { branch: dayBranch }) {
       `${withElement(branch)} is ${rolePhrase(chart, branch.element)}` +
       (joins(branch) ? ` that joins the day’s ${dayBranch.hanja}` : ''),
   );
+  const [first, second] = best.map(({ index }) => ({
+    from: timeOfMinutes((index * 2 - 1) * 60),
+    to: timeOfMinutes((index * 2 + 1) * 60),
+  }));
   return {
-    spans: best.map(({ index }) => ({
-      from: timeOfMinutes((index * 2 - 1) * 60),
-      to: timeOfMinutes((index * 2 + 1) * 60),
-    })),
+    spans: first.to === second.from ? [{ from: first.from, to: second.to }] : [first, second],
     why: `${listed(reasons)}.`,
   };
 }

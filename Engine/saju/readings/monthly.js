@@ -5,11 +5,11 @@ import themes from '../../../Content/saju/monthly/themes.json';
 import { datesFrom, dayNumber, FIRST_DATE, LAST_DATE } from '../../calendar/dates';
 import { dayAndMonth } from '../../calendar/dateWords';
 import { scorerFor } from '../../score/fortuneScore';
-import { listed, paragraphs, sentences, signed } from '../../text/phrases';
+import { listed, paragraphs, sentences } from '../../text/phrases';
 import { pillarOfYear } from '../cycle';
 import { influenceOf } from '../influence';
-import { termName } from '../names';
-import { areaReason, godReason, tonePhrase, toneReason } from './reasons';
+
+import { adviceReason, areaReason, godReason, tonePhrase, toneReason } from './reasons';
 import { chartOffset, variantAt } from './rotation';
 
 const DAYS_NAMED = 3;
@@ -25,8 +25,7 @@ function standoutDays(days, lean) {
 
 function daysSection(easyDays, slowerDays) {
   const dates = (days) => listed(days.map(({ date }) => dayAndMonth(date)));
-  const facts = (days) =>
-    days.map((day) => `${day.pillar.hanja} ${signed(day.element)}`).join(', ');
+  const facts = (days) => days.map(({ pillar }) => pillar.hanja).join(', ');
   return {
     id: 'days',
     title: 'Days to note',
@@ -98,7 +97,7 @@ export function monthlyReading(chart, profile, date, calendar) {
         id: 'action',
         title: 'Advice',
         text: advice[month.stemGod][month.tone],
-        why: `How to use ${pillar.stem.hanja}, your ${termName('god', month.stemGod)}, in ${tonePhrase(month.tone, 'month')}.`,
+        why: adviceReason(month, 'month'),
       },
       daysSection(easyDays, slowerDays),
     ],

@@ -1,5 +1,5 @@
 // The reason lines under sections: each names the characters that called for its text.
-import { listed } from '../../text/phrases';
+import { listed, sentences } from '../../text/phrases';
 import { isStemContact } from '../contacts';
 import { godOf, stepsBetween } from '../gods';
 import { elementName, godName, termName } from '../names';
@@ -7,7 +7,7 @@ import { stageOf } from '../stages';
 
 const FEEDS = { wood: 'feeds', fire: 'builds', earth: 'bears', metal: 'enriches', water: 'feeds' };
 const RESTRAINS = {
-  wood: 'works',
+  wood: 'breaks up',
   fire: 'forges',
   earth: 'banks',
   metal: 'prunes',
@@ -21,7 +21,7 @@ const ROLE_PHRASES = {
   adverse: 'an adverse element',
 };
 // Not the score's words (bright, steady, slower), since a tone and a score can differ.
-const TONE_PHRASES = { easy: 'a supportive', steady: 'an even', slow: 'an uphill' };
+const TONE_PHRASES = { easy: 'a supportive', steady: 'a level', slow: 'an uphill' };
 
 /** "辛 Metal" */
 export const withElement = ({ hanja, element }) => `${hanja} ${elementName(element)}`;
@@ -89,27 +89,33 @@ export function contactEntry(pack, contact) {
   return entry[contact?.positions.at(-1)] ?? entry;
 }
 
-const godOfPeriod = (chart, influence, character, period) =>
-  `${character.hanja} is ${termName('god', godOf(chart.dayMaster, character))}, in ${tonePhrase(influence.tone, `${influence.pillar.hanja} ${period}`)}`;
+const VERDICT_PHRASES = { go: 'go ahead', steady: 'keep steady', hold: 'go carefully' };
 
-/** Why work or people got its verdict. */
+/** "With 乙 as Friend, and a supportive day, go ahead." */
+const verdictReason = (chart, { tone }, character, period, verdict) =>
+  `With ${character.hanja} as ${termName('god', godOf(chart.dayMaster, character))}, and ${tonePhrase(tone, period)}, ${VERDICT_PHRASES[verdict]}.`;
+
+/** Why work or people got its verdict. `character` is the one whose god chose the text. */
 export function areaReason(chart, influence, area, character, period) {
-  const { contact } = influence[area];
-  const position = area === 'work' ? 'month' : 'day';
-  const seat = `${ownBranch(chart, position)}, the seat of ${area === 'work' ? 'work' : 'home'}`;
+  const { contact, verdict } = influence[area];
+  const [position, domain] = area === 'work' ? ['month', 'work'] : ['day', 'home'];
+  const seat = `${ownBranch(chart, position)}, the seat of ${domain}`;
   const branch = influence.pillar.branch.hanja;
   const touch = contact
-    ? `${branch} meets your ${seat}: ${contactName(contact)}`
-    : `${branch} leaves your ${seat}, alone`;
-  return `${godOfPeriod(chart, influence, character, period)}; ${touch}.`;
+    ? `${branch} meets your ${seat}: ${contactName(contact)}.`
+    : `${branch} does not touch your ${seat}.`;
+  return `${touch} ${verdictReason(chart, influence, character, period, verdict)}`;
 }
 
 export function moneyReason(chart, influence, character, period) {
-  const { lift, drag } = influence.money;
-  const notes = [
-    godOfPeriod(chart, influence, character, period),
-    lift && `${withElement(lift)} is wealth that your chart can carry`,
-    drag && `${drag.hanja} adds a rival for your wealth`,
-  ];
-  return `${notes.filter(Boolean).join('; ')}.`;
+  const { lift, drag, verdict } = influence.money;
+  return sentences(
+    lift && `${withElement(lift)} is wealth that your chart can carry.`,
+    drag && `${withElement(drag)} brings a rival for your wealth.`,
+    verdictReason(chart, influence, character, period, verdict),
+  );
 }
+
+/** Why a piece of advice suits the period. */
+export const adviceReason = ({ pillar, stemGod }, period) =>
+  `This puts the ${period}’s ${pillar.stem.hanja}, ${godName(stemGod)}, to good use.`;

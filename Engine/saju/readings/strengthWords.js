@@ -2,6 +2,7 @@
 import { listed, sentences } from '../../text/phrases';
 import { elementOfGroup } from '../gods';
 import { elementName, termName } from '../names';
+import { STRENGTH } from '../weights';
 
 const IMBALANCES = {
   heavyOfficer: ['officer', 'presses on you most', 'turns that into support'],
@@ -43,11 +44,14 @@ export function helpfulReason({ dayMaster, pillars, helpful }) {
 }
 
 /** Plain words on how sure the level is, or an empty string. */
-export function strengthDoubts({ strength: { level, neighbour, isApproximate } }) {
+export function strengthDoubts({ strength: { score, level, neighbour, isApproximate } }) {
   return sentences(
     neighbour &&
-      `This is a borderline call between ${levelWord(level)} and ${levelWord(neighbour)}, and another reader might choose the second.`,
-    level === 'balanced' && 'With a chart this even, no element helps or hinders you by much.',
+      `Your chart counts as ${levelWord(level)} here, but it is a borderline call, and another reader might say ${levelWord(neighbour)}.`,
+    level === 'balanced' &&
+      'With support and demand so close, the choice of what helps you is a fine one.',
+    Math.min(score, 100 - score) <= STRENGTH.oneSided &&
+      'A chart this one-sided divides the schools: some would go along with its leading element, and name a different helpful one.',
     isApproximate && 'Without a birth time your strength is approximate.',
   );
 }

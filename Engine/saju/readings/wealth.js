@@ -59,14 +59,14 @@ function timingSection(chart, wealthElement, date, thisYear) {
       texts.timing[['costs', 'neutral', 'helps'][Math.sign(points) + 1]],
       sentences(
         cycles.length > 0 &&
-          `Of your ten-year cycles from now on, look to the ${cycles.length > 1 ? 'ones' : 'one'} from ${about}age ${ages}.`,
+          `Of your ten-year cycles from now on, look to ${cycles.length > 1 ? `those from ${about}ages` : `the one from ${about}age`} ${ages}.`,
         years.length > 0
           ? `The nearest such ${years.length > 1 ? 'years are' : 'year is'} ${listed(years)}, counted from early February.`
           : 'None of the next twelve years stands out for this, so your habits count for more than timing.',
       ),
     ),
     why: sentences(
-      `${elementName(wealthElement)} is ${rolePhrase(chart, wealthElement)} for your ${chart.dayMaster.hanja}.`,
+      `${elementName(wealthElement)}, the wealth of your ${chart.dayMaster.hanja}, is ${rolePhrase(chart, wealthElement)}.`,
       pillars.length > 0 &&
         `${brought.join(' or ')} comes, and helps, with ${listed([...new Set(pillars)].map(({ hanja }) => hanja))}.`,
     ),
@@ -88,7 +88,7 @@ export function wealthReading(chart, profile, date, calendar) {
         text: texts.keeping[broadLevel(strength)][
           balance[element] >= HEAVY_SHARE ? 'heavy' : 'light'
         ],
-        why: `Your day master ${dayMaster.hanja} is ${strength.isApproximate ? 'roughly ' : ''}${level}, and ${elementName(element)} is ${balance[element]}% of your chart.`,
+        why: `Your day master ${dayMaster.hanja} is ${level}${strength.isApproximate ? ' by its three pillars' : ''}, and ${elementName(element)} is ${balance[element]}% of your chart.`,
       },
       timingSection(chart, element, date, calendar.yearOn(date).year),
     ],

@@ -1,0 +1,104 @@
+// The whole app on React Native's own components, which the browser tests never render.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, BackHandler, Platform } from 'react-native';
+import App from '../../App';
+import * as reporting from '../../Device/report';
+import * as glance from '../../Engine/saju/readings/dailyGlance';
+import storage from '../support/androidStorage';
+import { storedValues } from '../support/storedValues';
+import { FULL, TOUR } from '../support/tour';
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(600));
+
+async function press({ role, name }) {
+  // On iOS a tab is a button to VoiceOver.
+  const found = screen.getAllByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, {
+    name,
+  });
+  fireEvent.press(found.at(-1));
+  await settle();
+}
+
+async function open(stored) {
+  storage.reset(stored);
+  render(<App />);
+  await settle();
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 9) }));
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test('every screen renders, with no warning from React', async () => {
+  const errors = jest.spyOn(console, 'error');
+  await open(FULL);
+  for (const { control, shows, leave } of TOUR) {
+    await press(control);
+    expect(screen.getAllByText(shows, { exact: false }).length).toBeGreaterThan(0);
+    for (const next of leave) await press(next);
+  }
+  expect(errors).not.toHaveBeenCalled();
+});
+
+test('the back button asks before unsaved words are dropped', async () => {
+  const handlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  });
+  await open(storedValues());
+  await press({ role: 'button', name: 'Write today’s entry' });
+  fireEvent.changeText(screen.getByLabelText('Journal'), 'Not yet');
+  await act(async () => handlers.some((handler) => handler()));
+  await settle();
+  await press({ role: 'button', name: 'Keep editing' });
+  expect(screen.getByLabelText('Journal')).toHaveDisplayValue('Not yet');
+});
+
+test('Home follows the date on return to the foreground', async () => {
+  const listeners = [];
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.push(listener);
+    return { remove() {} };
+  });
+  await open(storedValues());
+  jest.setSystemTime(new Date(2027, 0, 9, 8));
+  await act(async () => listeners.forEach((listener) => listener('active')));
+  expect(screen.getByRole('heading', { name: 'Sat 9 January' })).toBeOnTheScreen();
+});
+
+test('a crash is reported, and offers a retry that works', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const report = jest.spyOn(reporting, 'report');
+  const fault = new Error('Broken');
+  const broken = jest.spyOn(glance, 'dailyGlance').mockImplementation(() => {
+    throw fault;
+  });
+  await open(storedValues());
+  expect(report.mock.calls[0][0]).toBe(fault);
+  broken.mockRestore();
+  await press({ role: 'button', name: 'Try again' });
+  expect(screen.getByText('Log today')).toBeOnTheScreen();
+});
+
+test('a report carries no words of the error’s message', () => {
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.replaceProperty(process.env, 'NODE_ENV', 'production');
+  reporting.report(new RangeError('Born 1992-06-18\n  at home@Seoul:7'));
+  expect(log.mock.calls[0][0]).toMatch(/^RangeError\n.*app\.test\.js/);
+  expect(log.mock.calls[0][0]).not.toMatch(/1992-06-18|Seoul/);
+});
+
+test('the ad provider is chosen at build time', () => {
+  const providerFor = (name) => {
+    jest.replaceProperty(process, 'env', { ...process.env, EXPO_PUBLIC_AD_PROVIDER: name });
+    let provider;
+    jest.isolateModules(() => (provider = require('../../Device/ads/adProvider').default));
+    return provider;
+  };
+  expect(providerFor('none')({ placement: 'home' })).toBeNull();
+  expect(providerFor('').name).toBe('HouseBanner');
+  expect(() => providerFor('other')).toThrow(/house,none/);
+});

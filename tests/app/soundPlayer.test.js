@@ -1,0 +1,197 @@
+// JavaScript timers never run here, as on a locked Android phone: only status events arrive.
+import * as fc from 'fast-check';
+import { SOUNDS } from '../../Content/sounds';
+import SoundPlayer from '../../Device/audio/SoundPlayer';
+import { audio } from '../support/audioStandIn';
+
+const [RAIN, OCEAN] = SOUNDS;
+let player;
+let records;
+let pausedWhenSaved;
+let starts;
+
+function reset() {
+  records = new Map();
+  starts = 0;
+  player = new SoundPlayer(async ({ id, soundId, playedMs }) => {
+    await Promise.resolve();
+    pausedWhenSaved = audio.player.paused;
+    records.set(id, `${soundId} ${playedMs / 1000}`);
+  });
+}
+
+function tap(sound) {
+  player.toggle(sound, { id: starts++, profileId: 'owner' });
+  if (!audio.player.isLoaded) audio.player.finishLoading();
+}
+
+const jump = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
+const settle = async () => {
+  for (let turn = 0; turn < 4; turn++) await Promise.resolve();
+};
+
+async function pass(seconds) {
+  for (let second = 0; second < seconds; second++) {
+    jump(1);
+    if (!audio.player.paused) audio.player.report();
+    await settle();
+  }
+}
+
+async function system(action) {
+  audio.player[action]();
+  audio.player.report();
+  await settle();
+}
+
+async function playUntil(seconds, timer = 5) {
+  player.setVolume(0.8);
+  player.setTimer(timer);
+  tap(RAIN);
+  await pass(seconds);
+}
+
+const saved = () => [...records.values()];
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  reset();
+});
+afterEach(() => jest.useRealTimers());
+
+test('fades from 4:50, saves 300 seconds before it pauses, and leaves the lock screen', async () => {
+  await playUntil(290);
+  expect(audio.mode).toEqual({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMix',
+  });
+  expect(audio.player).toMatchObject({ volume: 0.8, loop: true, lockScreen: { title: 'Rain' } });
+  await pass(5);
+  expect(audio.player.volume).toBeCloseTo(0.4);
+  await pass(5);
+  expect(audio.player).toMatchObject({ volume: 0, paused: true, lockScreen: null });
+  expect(pausedWhenSaved).toBe(false);
+  expect(saved()).toEqual(['rain 300']);
+
+  tap(OCEAN);
+  expect(audio.player).toMatchObject({ volume: 0.8, paused: false });
+});
+
+test.each([
+  ['a pause', () => tap(RAIN), () => tap(RAIN)],
+  ['an interruption', () => system('pause'), () => system('play')],
+])('%s keeps the deadline, and is left out of the record', async (_, pause, resume) => {
+  await playUntil(100);
+  await pause();
+  await pass(195);
+  expect(saved()).toEqual(['rain 100']);
+  await resume();
+  expect(audio.player.volume).toBeCloseTo(0.4);
+  await pass(10);
+  expect(saved()).toEqual(['rain 105']);
+});
+
+test('a new volume during the fade is faded too', async () => {
+  await playUntil(295);
+  player.setVolume(0.2);
+  expect(audio.player.volume).toBeCloseTo(0.1);
+  await pass(10);
+  expect(saved()).toEqual(['rain 300']);
+});
+
+test.each([
+  [10, 895],
+  ['track', 600],
+  ['off', 1295],
+])('the timer set to %s during the fade restores the volume', async (timer, total) => {
+  await playUntil(295);
+  player.setTimer(timer);
+  expect(audio.player.volume).toBe(0.8);
+  await pass(1000);
+  await player.stop();
+  expect(saved()).toEqual([`rain ${total}`]);
+});
+
+test('a new sound during the fade carries on fading, with a record each', async () => {
+  await playUntil(294);
+  tap(OCEAN);
+  expect(audio.player.volume).toBeCloseTo(0.48);
+  await pass(10);
+  expect(saved()).toEqual(['rain 294', 'ocean 6']);
+});
+
+test('a sound that was only tried out leaves no record', async () => {
+  await playUntil(3);
+  tap(OCEAN);
+  await pass(60);
+  await player.stop();
+  expect(saved()).toEqual(['ocean 60']);
+});
+
+test.each([
+  ['paused before it', 100],
+  ['stopped by it', 300],
+])('Play on the lock screen after the deadline stays silent, when %s', async (_, played) => {
+  await playUntil(played);
+  await system('pause');
+  jump(1000);
+  await system('play');
+  expect(audio.player).toMatchObject({ volume: 0, paused: true });
+  expect(saved()).toEqual([`rain ${played}`]);
+});
+
+test('a late wake-up stops at once, and records no more than the timer', async () => {
+  await playUntil(200);
+  jump(3600);
+  player.check();
+  await settle();
+  expect(audio.player).toMatchObject({ volume: 0, paused: true });
+  expect(saved()).toEqual(['rain 300']);
+});
+
+test.each([
+  ['reports an error', () => audio.player.report('Source error')],
+  ['never loads', () => jest.advanceTimersByTime(11000)],
+])('a file that %s becomes unavailable', (_, fail) => {
+  player.toggle(RAIN, { id: 1 });
+  fail();
+  expect(player.state).toMatchObject({ phase: 'idle', unavailable: ['rain'] });
+});
+
+test('abandoning stops the sound with no record', async () => {
+  await playUntil(60);
+  player.abandon();
+  await pass(300);
+  expect(audio.player.paused).toBe(true);
+  expect(saved()).toEqual([]);
+});
+
+test('whatever happens, the records add up to the time that sound came out', async () => {
+  const actions = {
+    tap: () => tap(RAIN),
+    pause: () => system('pause'),
+    play: () => system('play'),
+    timer: () => player.setTimer(5),
+    noTimer: () => player.setTimer('off'),
+    stop: () => player.stop(),
+  };
+  const steps = fc.array(fc.tuple(fc.constantFrom(...Object.values(actions)), fc.nat(200)), {
+    maxLength: 12,
+  });
+  async function run(sequence) {
+    reset();
+    let heard = 0;
+    tap(RAIN);
+    for (const [act, seconds] of sequence) {
+      await act();
+      for (let second = 0; second < seconds; second++) {
+        if (!audio.player.paused && audio.player.volume > 0) heard++;
+        await pass(1);
+      }
+    }
+    await player.stop();
+    expect(saved().reduce((sum, record) => sum + Number(record.split(' ')[1]), 0)).toBe(heard);
+  }
+  await fc.assert(fc.asyncProperty(steps, run), { seed: 4, numRuns: 60 });
+});

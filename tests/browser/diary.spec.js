@@ -1,0 +1,212 @@
+import { LOS_ANGELES_1990, SEOUL_1992 } from '../support/births';
+import { expect, test } from '../support/browserApp';
+import { entryOn, storedValues } from '../support/storedValues';
+
+const JANUARY = 'diary:seoul-1992:2027-01';
+const WRITE = 'Write today’s entry';
+
+const chooseMood = (page, mood) =>
+  page.getByRole('radio', { name: new RegExp(`^Mood ${mood}`) }).click();
+const average = (page, name) => page.getByRole('img', { name: `${name} average` });
+
+async function startEntry(app, text, options) {
+  await app.open({ stored: storedValues(), ...options });
+  await app.tap(WRITE);
+  await chooseMood(app.page, 4);
+  await app.field('Journal').fill(text);
+}
+
+test('acceptance 7: an entry puts a dot on the calendar, and Reports asks for more', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: storedValues() });
+  const score = await page.getByRole('img', { name: /^Fortune score/ }).getAttribute('aria-label');
+  await app.tab('Diary');
+  await expect(app.button('Thu 7 January')).toBeDisabled();
+  await app.tap('Wed 6 January, today');
+  await chooseMood(page, 4);
+  await app.field('Sleep (hours)').fill('7,5');
+  await app.tap('Save');
+  await expect(app.button('Wed 6 January, mood 4 Good, today')).toBeVisible();
+  expect(await app.read(JANUARY)).toMatchObject([
+    {
+      date: '2027-01-06',
+      mood: 4,
+      sleepHours: 7.5,
+      steps: null,
+      fortuneScore: Number(score.match(/\d+/)[0]),
+    },
+  ]);
+  await app.tap(/^Reports/);
+  await expect(app.text('Log a few days to see trends.')).toBeVisible();
+  await expect(app.text(/not medical advice/)).toBeVisible();
+});
+
+test('acceptance 8: deleting an entry recomputes the average', async ({ app, page }) => {
+  const entries = [
+    entryOn('2026-12-31', { mood: 5, sleepHours: 8 }),
+    entryOn('2027-01-04', { mood: 4 }),
+    entryOn('2027-01-05', { mood: 1 }),
+  ];
+  await app.open({ stored: storedValues({ entries }) });
+  await app.tab('Diary');
+  await app.tap(/^Reports/);
+  await expect(average(page, 'Mood')).toContainText('3.3');
+  await expect(average(page, 'Sleep')).toContainText('8.0');
+  await app.tap('Back', /^Tue 5 January/, 'Delete', 'Delete entry', /^Reports/);
+  await expect(average(page, 'Mood')).toContainText('4.5');
+  await app.tap('12 months');
+  await expect(
+    page.getByRole('img', { name: 'Mood chart. December 2026: 5.0; January 2027: 4.0' }),
+  ).toBeVisible();
+});
+
+test('acceptance 10: with health access denied, steps are typed and nothing asks again', async ({
+  app,
+  page,
+}) => {
+  await startEntry(app, '');
+  await app.tap('Allow');
+  await expect(app.text('Health access is off, so type your steps.')).toBeVisible();
+  await app.field('Steps').fill('10,000');
+  await app.tap('Save');
+  await expect(app.button('Edit today’s entry')).toBeVisible();
+  await page.reload();
+  await app.tap('Edit today’s entry');
+  await expect(app.field('Steps')).toHaveValue('10000');
+  await expect(app.field('Steps')).toBeEditable();
+  await expect(app.button('Allow')).toHaveCount(0);
+});
+
+test('acceptance 12: "Delete all data" returns to the disclaimer with nothing stored', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored: storedValues({ entries: [entryOn('2027-01-05')] }) });
+  await app.tab('Meditation');
+  await app.tap(/^Play Rain/);
+  await expect(app.text('Playing')).toBeVisible();
+  await page.clock.runFor(5000);
+  await app.tap('Settings', 'Delete all data', 'Delete everything');
+  await expect(app.button('I understand')).toBeVisible();
+  await page.clock.runFor(5000);
+  expect(await app.keys()).toEqual([]);
+  expect(await app.audio()).toMatchObject({ paused: true });
+});
+
+test('steps fill in for the owner’s today only, and never over a typed value', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => (window.STAND_IN_STEPS = 8421));
+  await app.open({ stored: storedValues({ profiles: [SEOUL_1992, LOS_ANGELES_1990] }) });
+  await app.tap('Settings', 'Grant access', 'Back', WRITE);
+  await expect(app.field('Steps')).toHaveValue('8421');
+  await app.tap('Back', WRITE);
+  await chooseMood(page, 3);
+  await app.field('Steps').fill('12');
+  await app.tap('Save', 'Edit today’s entry');
+  await expect(app.field('Steps')).toHaveValue('12');
+  await app.tap('Back', /switch profile/, /^Evening/, WRITE);
+  await expect(app.field('Steps')).toHaveValue('');
+  await app.tap('Back', /switch profile/, /^Morning, 18/);
+  await app.tab('Diary');
+  await app.tap('Tue 5 January');
+  await expect(app.field('Steps')).toHaveValue('');
+  await app.tap('Back', 'Settings', 'Revoke access');
+  await expect(app.button('Grant access')).toBeVisible();
+});
+
+test('values out of range get a message each, and nothing is cut', async ({ app, page }) => {
+  const text = '가'.repeat(5001);
+  await startEntry(app, text);
+  await app.field('Sleep (hours)').fill('7.25');
+  await app.field('Exercise (minutes)').fill('601');
+  await app.field('Steps').fill('many');
+  await app.tap('Save');
+  await expect(page.getByRole('alert')).toHaveText([
+    /1 over the limit/,
+    /half hours/,
+    /0 to 600/,
+    /as a number/,
+  ]);
+  await expect(app.field('Journal')).toHaveValue(text);
+  expect(await app.read(JANUARY)).toBeUndefined();
+});
+
+test('a full store keeps the words, and the retry saves them whole', async ({ app }) => {
+  const text = '  오늘은 <b>좋은</b> 날 👨‍👩‍👧 ${mood} "quoted"\n\n.* ';
+  await startEntry(app, text);
+  await app.fillStorage(true);
+  await app.tap('Save');
+  await expect(app.text('Could not save the entry')).toBeVisible();
+  await app.fillStorage(false);
+  await app.tap('Save');
+  await expect(app.button('Edit today’s entry')).toBeVisible();
+  expect(await app.read(JANUARY)).toMatchObject([{ text }]);
+  expect(await app.keys()).toEqual(['appState', JANUARY, 'profiles']);
+});
+
+test('words typed before the app is closed come back, unless they were discarded', async ({
+  app,
+  page,
+}) => {
+  await startEntry(app, 'Half a thought');
+  await page.clock.runFor(1000);
+  await page.reload();
+  await app.tap(WRITE);
+  await expect(app.field('Journal')).toHaveValue('Half a thought');
+  await app.tap('Back', 'Discard', WRITE);
+  await expect(app.field('Journal')).toHaveValue('');
+});
+
+test('an entry begun before midnight is filed under its own day', async ({ app, page }) => {
+  await startEntry(app, 'Late', { time: '2027-01-31T23:58:00+09:00' });
+  await page.clock.runFor('03:00');
+  await app.tap('Save');
+  await expect(app.heading('Mon 1 February')).toBeVisible();
+  expect(await app.read(JANUARY)).toMatchObject([{ date: '2027-01-31', text: 'Late' }]);
+});
+
+test.describe('after a flight west', () => {
+  test.use({ timezoneId: 'America/Los_Angeles' });
+
+  test('an entry keeps its date and still opens, though that date is now tomorrow', async ({
+    app,
+  }) => {
+    await app.open({
+      stored: storedValues({ entries: [entryOn('2027-01-06', { text: 'Boarding' })] }),
+    });
+    await app.tab('Diary');
+    await expect(app.button('Tue 5 January, today')).toBeVisible();
+    await app.tap(/^Wed 6 January, mood 3/);
+    await expect(app.field('Journal')).toHaveValue('Boarding');
+  });
+});
+
+test('a corrupt month is named and left alone, and the others carry on', async ({ app, page }) => {
+  const entries = [entryOn('2026-12-30'), entryOn('2026-12-31')];
+  await app.open({ stored: { ...storedValues({ entries }), [JANUARY]: '{"version":1,"da' } });
+  await app.tab('Diary');
+  await app.tap('Tue 5 January');
+  await expect(app.text(/January 2027 cannot be read/).last()).toBeVisible();
+  await expect(app.button('Save')).toHaveCount(0);
+  await app.tap('Back', /^Reports/, '30 days');
+  await expect(average(page, 'Mood')).toContainText('3.0');
+  expect(await page.evaluate((key) => localStorage[key], JANUARY)).toBe('{"version":1,"da');
+});
+
+test('when the keyboard takes half the screen, the field in use and Save stay in view', async ({
+  app,
+  page,
+}) => {
+  await startEntry(app, '');
+  for (const name of ['Journal', 'Sleep (hours)', 'Steps']) {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await app.field(name).click();
+    await page.setViewportSize({ width: 390, height: 420 });
+    await expect(app.field(name)).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
+  }
+});

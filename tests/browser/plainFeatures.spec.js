@@ -1,0 +1,186 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { LOS_ANGELES_1990, SEOUL_1992 } from '../support/births';
+import { expect, test } from '../support/browserApp';
+import { storedValues } from '../support/storedValues';
+
+const stored = storedValues({ profiles: [SEOUL_1992, LOS_ANGELES_1990] });
+const TAROT = 'tarot:seoul-1992:2027-01';
+const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
+const cards = readdirSync('Content/tarot').flatMap((file) => readJson(`Content/tarot/${file}`));
+const cardNames = (page) => page.getByRole('heading', { level: 3 });
+
+function meaningOf({ cardId, reversed }, topic) {
+  return cards.find(({ id }) => id === cardId).meanings[topic][reversed ? 'reversed' : 'upright'];
+}
+
+test('acceptance 4: the daily card is locked until midnight', async ({ app, page }) => {
+  await app.open({ stored, time: '2027-01-06T23:50:00+09:00' });
+  await app.tap('Tarot of the day', 'Shuffle and deal', 'The day: tap to reveal');
+  const name = await cardNames(page).innerText();
+  await app.tap('Back', 'Tarot of the day', 'Career');
+  const [
+    {
+      cards: [card],
+    },
+  ] = await app.read(TAROT);
+  await expect(app.text(meaningOf(card, 'career'))).toBeVisible();
+  await expect(cardNames(page)).toHaveText(name);
+  await expect(app.button(/Shuffle|Draw again/)).toHaveCount(0);
+
+  await page.clock.runFor('11:00');
+  await app.tap('Shuffle and deal');
+  await expect(app.button('The day: tap to reveal')).toBeVisible();
+  expect((await app.read(TAROT)).map(({ date }) => date)).toEqual(['2027-01-06', '2027-01-07']);
+});
+
+test('acceptance 5: a weekly spread has three distinct cards, with text for the topic', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored });
+  await app.tap('Tarot of the day', 'Weekly', 'Wealth', 'Shuffle and deal');
+  await expect(app.button(/tap to reveal$/)).toHaveCount(3);
+  await expect(cardNames(page)).toHaveCount(0);
+  await app.tap('Early week: tap to reveal', 'Midweek: tap to reveal', 'Week’s end: tap to reveal');
+  await expect(cardNames(page)).toHaveCount(3);
+  expect(new Set(await cardNames(page).allInnerTexts()).size).toBe(3);
+  for (const card of (await app.read(TAROT))[0].cards) {
+    await expect(app.text(meaningOf(card, 'wealth'))).toBeVisible();
+  }
+});
+
+test('a yearly spread reopens months later, and past readings are listed', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored });
+  await app.tap('Tarot of the day', 'Yearly', 'Shuffle and deal', 'March 2027: tap to reveal');
+  const name = await cardNames(page).innerText();
+  await page.clock.setSystemTime('2027-04-02T09:00:00+09:00');
+  await page.reload();
+  await app.tap('Tarot of the day', 'Yearly');
+  await expect(cardNames(page)).toHaveText(name);
+  await app.tap('Draw again');
+  await expect(app.button(/tap to reveal$/)).toHaveCount(12);
+  await app.tap('Past readings', 'Previous month', 'Yearly · Love, Drawn on 6 January 2027');
+  await expect(cardNames(page)).toHaveText(name);
+});
+
+test('acceptance 6: a dream search finds its entry, or says so and lists the themes', async ({
+  app,
+}) => {
+  await app.open({ stored });
+  await app.tap('Dreams');
+  await app.field('Search dreams').fill('snake');
+  await expect(app.heading('Snake')).toBeVisible();
+  await app.tap('Dragon');
+  await expect(app.heading('Dragon')).toBeVisible();
+  await app.tap('Back');
+  await app.field('Search dreams').fill('zzqq');
+  await expect(app.text('No dream matches that')).toBeVisible();
+  await app.tap('Animals', 'Snake');
+  await expect(app.heading('Snake')).toBeVisible();
+});
+
+test('acceptance 11: Fortune, Tarot and Diary work offline, with no ad', async ({
+  app,
+  page,
+  context,
+}) => {
+  await app.open({ stored });
+  await expect(app.button(/^Ad:/)).toBeVisible();
+  // A phone has the app's files installed; a browser must have finished fetching them.
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await expect(app.button(/^Ad:/)).toHaveCount(0);
+
+  await app.tap('Tarot of the day', 'Shuffle and deal', 'The day: tap to reveal');
+  await expect(cardNames(page)).toHaveCount(1);
+  await app.tap('Back');
+  await app.tab('Fortune');
+  await app.tap(/^Destiny/);
+  await expect(app.heading('Your nature')).toBeVisible();
+  await app.tap('Back');
+  await app.tab('Diary');
+  await app.tap(/^Today’s entry/);
+  await page.getByRole('radio', { name: /^Mood 5/ }).click();
+  await app.tap('Save');
+  await expect(app.button(/mood 5 Great, today/)).toBeVisible();
+});
+
+test('astrology shows three signs, or two without a time, and each reading opens', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored });
+  await app.tab('Fortune');
+  await app.tap('Astrology');
+  const signs = page.getByRole('img', { name: / sign: / });
+  await expect(signs).toHaveText([/Gemini/, /Capricorn/, /Cancer/]);
+  for (const title of [
+    'Overall',
+    'Yearly transits',
+    'Monthly transits',
+    'Daily transits',
+    'Love',
+    'Social',
+    'Career',
+  ]) {
+    await app.tap(new RegExp(`^${title},`));
+    await expect(page.getByRole('heading').first()).toHaveText(title);
+    await expect(app.text(/your birth|No close aspect/).first()).toBeVisible();
+    await app.tap('Back');
+  }
+  await app.tap(/switch profile/, /^Evening/);
+  await expect(signs).toHaveText([/Cancer/, /Sagittarius/]);
+});
+
+test('compatibility offers only other profiles, with one score and two texts', async ({
+  app,
+  page,
+}) => {
+  await app.open({ stored });
+  await app.tab('Fortune');
+  await app.tap(/^Compatibility/);
+  const sheet = page.getByRole('dialog');
+  await expect(sheet.getByRole('group').getByRole('button')).toHaveText(['Evening']);
+  // 乙 and 庚 combine, for 100; Gemini and Cancer are neighbours, for 50.
+  await expect(sheet.getByRole('img')).toHaveAccessibleName('Compatibility: 75 of 100');
+  await expect(sheet).toContainText('Metal prunes Wood');
+  await sheet.getByRole('button', { name: 'Astrology' }).click();
+  await expect(sheet).not.toContainText('Metal prunes Wood');
+  await expect(sheet.getByRole('img')).toHaveAccessibleName('Compatibility: 75 of 100');
+});
+
+test('with one profile, compatibility offers to add another', async ({ app }) => {
+  await app.open({ stored: storedValues() });
+  await app.tab('Fortune');
+  await app.tap(/^Compatibility/, 'Add a profile');
+  await expect(app.heading('Create profile')).toBeVisible();
+});
+
+test('the quiz saves its result to the profile', async ({ app }) => {
+  await app.open({ stored });
+  await app.tap('Insights', 'Take the quiz');
+  for (const { answers } of readJson('Content/insights/quiz.json')) {
+    await app.tap(answers.find(({ letter }) => 'INFJ'.includes(letter)).text);
+  }
+  await expect(app.heading(/^INFJ · /)).toBeVisible();
+  await expect(app.heading('Suitable careers')).toBeVisible();
+  expect((await app.read('profiles'))[0].personalityType).toBe('INFJ');
+});
+
+test('the encyclopedia marks the profile’s entry in each list', async ({ app }) => {
+  await app.open({ stored });
+  await app.tap('Insights', 'Encyclopedia');
+  const own = {
+    'Zodiac sign': 'Gemini',
+    'Birth flower': 'Rose',
+    Birthstone: 'Pearl',
+    'Blood type': 'Type A',
+  };
+  for (const [list, title] of Object.entries(own)) {
+    await app.tap(list);
+    await expect(app.heading(/yours$/)).toHaveText(`${title} · yours`);
+  }
+});

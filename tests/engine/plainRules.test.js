@@ -1,0 +1,116 @@
+import * as fc from 'fast-check';
+import dreams from '../../Content/dreams/entries.json';
+import { searchDreams } from '../../Engine';
+import { encyclopediaList } from '../../Engine/insights/encyclopedia';
+import { typeFromAnswers } from '../../Engine/insights/personality';
+import { breathAt } from '../../Engine/meditation/breathing';
+import { dealSpread } from '../../Engine/tarot/spreads';
+import { monthsOfRange, trendsOf } from '../../Engine/trends/trends';
+import { seededRandom, SEOUL_1992 } from '../support/births';
+import { entryOn } from '../support/storedValues';
+
+test('tarot cards are dealt evenly, never twice in a spread, and 30% reversed', () => {
+  const random = seededRandom(16);
+  const spreads = Array.from({ length: 15600 }, () => dealSpread('yearly', random));
+  expect(spreads.filter((cards) => new Set(cards.map(({ cardId }) => cardId)).size !== 12)).toEqual(
+    [],
+  );
+  expect(spreads.flat().filter(({ reversed }) => reversed).length / (15600 * 12)).toBeCloseTo(
+    0.3,
+    2,
+  );
+  for (const position of [0, 11]) {
+    const counts = Array(78).fill(0);
+    spreads.forEach((cards) => counts[cards[position].cardId]++);
+    // Chi-squared with 77 degrees of freedom passes 121 once in a thousand.
+    expect(counts.reduce((sum, count) => sum + (count - 200) ** 2 / 200, 0)).toBeLessThan(121);
+  }
+});
+
+describe('dream search', () => {
+  test.each([
+    'snake',
+    ' SNAKES ',
+    'serpents',
+    'sna',
+    '뱀',
+    '뱀꿈',
+    '뱀'.normalize('NFD'),
+    'ｓｎａｋｅ 🐍',
+    'I saw two snakes',
+  ])('%j finds the snake first', (text) => {
+    expect(searchDreams(text)[0].id).toBe('snake');
+  });
+
+  test('every keyword finds its own entry first, and every synonym finds it', () => {
+    for (const dream of dreams) {
+      expect(searchDreams(dream.keyword)[0].id).toBe(dream.id);
+      dream.synonyms.forEach((synonym) => expect(searchDreams(synonym)).toContain(dream));
+    }
+  });
+
+  test('starts at two characters', () => {
+    expect(['', ' s ', 'é'].map(searchDreams)).toEqual([null, null, null]);
+    expect(searchDreams('sn').length).toBeGreaterThan(1);
+  });
+
+  test('takes text as text, and refuses too much of it', () => {
+    expect(['zzqq', '((', '.*', '^?+$'].flatMap(searchDreams)).toEqual([]);
+    expect(() => searchDreams('snake '.repeat(1e5))).toThrow(/at most 100/);
+    const isHarmless = (text) =>
+      (searchDreams(text) ?? []).every((dream) => dreams.includes(dream));
+    fc.assert(fc.property(fc.string({ unit: 'binary', maxLength: 40 }), isHarmless), { seed: 2 });
+  });
+});
+
+test('two answers of three decide a letter', () => {
+  expect(typeFromAnswers([...'EIISNSTTFPJP'])).toBe('ISTP');
+});
+
+test('the zodiac entry follows the computed Sun sign, not the usual dates', () => {
+  const own = (birthTime) =>
+    encyclopediaList('zodiac', { ...SEOUL_1992, birthDate: '2000-03-20', birthTime })[0];
+  expect([own('16:00').title, own('17:00').title]).toEqual(['Pisces', 'Aries']);
+});
+
+test.each([
+  ['box', 0, { cycle: 1, action: 'in', secondsLeft: 4, fullness: 0 }],
+  ['box', 5, { action: 'hold', secondsLeft: 3, fullness: 1 }],
+  ['box', 13, { action: 'hold', fullness: 0 }],
+  ['4-7-8', 19 + 11, { cycle: 2, action: 'out', secondsLeft: 8 }],
+  ['calm', 7, { action: 'out', fullness: expect.closeTo(0.5) }],
+])('%s breathing after %d s', (pattern, seconds, expected) => {
+  expect(breathAt(pattern, 2, seconds)).toMatchObject(expected);
+});
+
+describe('trends', () => {
+  const entries = [
+    entryOn('2026-01-31', { mood: 1 }),
+    entryOn('2026-02-01', { mood: 2 }),
+    entryOn('2026-12-30', { mood: 1, sleepHours: 4 }),
+    entryOn('2026-12-31', { mood: 2, sleepHours: 0 }),
+    entryOn('2027-01-02', { mood: 3 }),
+    entryOn('2027-01-06', { mood: 4, sleepHours: 7.5 }),
+  ];
+  const measure = (range, name) =>
+    trendsOf(entries, range, '2027-01-06').measures.find(({ field }) => field === name);
+
+  test('averages skip blanks but count zeros, and charts leave gaps', () => {
+    expect(measure('week', 'sleepHours')).toMatchObject({
+      average: 3.75,
+      values: [0, null, null, null, null, null, 7.5],
+    });
+    expect(measure('week', 'steps').average).toBeNull();
+  });
+
+  test('twelve months are monthly averages', () => {
+    expect(measure('year', 'mood')).toMatchObject({
+      average: 2.4,
+      values: [2, ...Array(9).fill(null), 1.5, 3.5],
+    });
+  });
+
+  test('thirty days can span three months', () => {
+    expect(monthsOfRange('month', '2027-03-01')).toEqual(['2027-01', '2027-02', '2027-03']);
+  });
+});
