@@ -1,11 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useFonts } from 'expo-font';
+import { loadAsync as loadFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import pillarSerif from './assets/fonts/PillarSerif.ttf';
 import CrashScreen from './Components/CrashScreen';
+import Deferred from './Components/Deferred';
 import ToastHost from './Components/ToastHost';
 import { ProfilesProvider } from './Context/ProfilesContext';
 import { TodayProvider } from './Context/TodayContext';
@@ -16,7 +18,9 @@ import { HANJA_FONT } from './styles/theme';
 
 export default function App() {
   // Home does not use the font, so nothing waits for it.
-  useFonts({ [HANJA_FONT]: pillarSerif });
+  useEffect(() => {
+    loadFonts({ [HANJA_FONT]: pillarSerif }).catch(report);
+  }, []);
 
   return (
     <SafeAreaProvider>
@@ -31,7 +35,9 @@ export default function App() {
           </TodayProvider>
         </ErrorBoundary>
       </PaperProvider>
-      <ToastHost />
+      <Deferred>
+        <ToastHost />
+      </Deferred>
       <StatusBar style="light" />
     </SafeAreaProvider>
   );

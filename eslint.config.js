@@ -35,7 +35,7 @@ module.exports = defineConfig([
       'import/named': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
-      'import/no-unresolved': 'error',
+      'import/no-unresolved': ['error', { commonjs: true }],
     },
   },
   {

@@ -10,7 +10,6 @@ export default function Segments({ options, value, onChange, inPanel }) {
       value={value}
       onValueChange={onChange}
       style={[styles.track, inPanel && styles.trackInPanel]}
-      theme={{ roundness: radius.chip }}
       buttons={options.map((option) => ({
         ...option,
         accessibilityLabel: selectedLabel(option.label, option.value === value),

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { timestamp } from '../Device/clock';
-import { toastProblem } from '../Device/toast';
+
 import { sajuChart } from '../Engine/saju/chart';
 import { changeAppState, FIRST_APP_STATE, loadAppState } from '../Storage/appStateStore';
 import { eraseAll } from '../Storage/eraseAll';
@@ -15,8 +15,7 @@ async function load() {
   const [state, profiles] = await Promise.all([loadAppState(), loadProfiles()].map(outcomeOf));
   // Unreadable settings must not lock anyone out of a diary, so the app runs on without them.
   const isDetached = Boolean(state.problem) && profiles.value?.length > 0;
-  if (isDetached)
-    toastProblem('Your settings cannot be read', 'Profiles and diaries are unharmed.');
+
   return {
     problem: profiles.problem ?? (isDetached ? undefined : state.problem),
     isDetached,

@@ -3,10 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import AppText from '../Components/AppText';
 import Icon from '../Components/Icon';
-import DiaryPage from '../Pages/Diary/DiaryPage';
-import FortunePage from '../Pages/Fortune/FortunePage';
-import HomePage from '../Pages/Home/HomePage';
-import MeditationPage from '../Pages/Meditation/MeditationPage';
 import { colors } from '../styles/theme';
 
 // Phones have this on already. On the web it takes hidden tabs out of the keyboard's reach.
@@ -16,10 +12,13 @@ const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;
 
 const TABS = {
-  Home: { icon: 'weather-sunset-up', page: () => HomePage },
-  Fortune: { icon: 'yin-yang', page: () => FortunePage },
-  Diary: { icon: 'notebook-outline', page: () => DiaryPage },
-  Meditation: { icon: 'meditation', page: () => MeditationPage },
+  Home: { icon: 'weather-sunset-up', page: () => require('../Pages/Home/HomePage').default },
+  Fortune: { icon: 'yin-yang', page: () => require('../Pages/Fortune/FortunePage').default },
+  Diary: { icon: 'notebook-outline', page: () => require('../Pages/Diary/DiaryPage').default },
+  Meditation: {
+    icon: 'meditation',
+    page: () => require('../Pages/Meditation/MeditationPage').default,
+  },
 };
 
 export default function Tabs() {

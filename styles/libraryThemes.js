@@ -1,5 +1,6 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme } from 'react-native-paper';
+// Paper's Babel plugin has no path for its themes, and its index would load every component.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
 import { colors } from './theme';
 
 export const paperTheme = {

@@ -45,13 +45,24 @@ export function dayNumber(date) {
   return dayNumberOf(year, month, day);
 }
 
-/** The day number of a date that the bundled tables cover. */
+const FIRST_YEAR = 1930;
+// The day on which each covered month starts, and then the day after the last one.
+const MONTH_STARTS = Array.from({ length: 131 * 12 + 1 }, (_, at) =>
+  dayNumberOf(FIRST_YEAR + Math.floor(at / 12), (at % 12) + 1, 1),
+);
+
+/** The day number of a date that the bundled tables cover. Every chart and score starts here. */
 export function coveredDayNumber(date) {
-  const day = dayNumber(date);
-  if (date < FIRST_DATE || date > LAST_DATE) {
-    throw new RangeError(`The calendar runs from 1930 to the end of 2060; ${date} is outside it.`);
+  if (typeof date === 'string' && DATE_SHAPE.test(date)) {
+    const month = twoDigitsAt(date, 5);
+    const at = (twoDigitsAt(date, 0) * 100 + twoDigitsAt(date, 2) - FIRST_YEAR) * 12 + month - 1;
+    const day = MONTH_STARTS[at] + twoDigitsAt(date, 8) - 1;
+    if (month >= 1 && month <= 12 && day >= MONTH_STARTS[at] && day < MONTH_STARTS[at + 1])
+      return day;
   }
-  return day;
+  // This throws for a date that does not exist at all.
+  dateParts(date);
+  throw new RangeError(`The calendar runs from 1930 to the end of 2060; ${date} is outside it.`);
 }
 
 export function dateOfDay(days) {

@@ -134,6 +134,8 @@ export function nearbySpellings(text) {
   const slack = key.length < 5 ? 1 : 2;
   const near = [];
   table.keys.forEach((keys, index) => {
+    // A slip seldom changes both of the first two letters, and this spares most comparisons.
+    if (keys[1] !== key[0] && keys[2] !== key[1]) return;
     const name = keys.slice(1, keys.indexOf('|', 1));
     if (Math.abs(name.length - key.length) > slack) return;
     const slips = distance(key, name);

@@ -1,6 +1,5 @@
 // The characters of a chart. Each exists once, so they compare with ===.
 import sexagenary from '../../Content/tables/sexagenary.json';
-import { wrap } from '../wrap';
 
 /** Each feeds the next and restrains the one after that. */
 export const ELEMENTS = ['wood', 'fire', 'earth', 'metal', 'water'];
@@ -58,7 +57,7 @@ export const PILLARS = spellings.map(([hanja, hangul], index) =>
   Object.freeze({ index, hanja, hangul, stem: STEMS[index % 10], branch: BRANCHES[index % 12] }),
 );
 
-export const pillarAt = (count) => PILLARS[wrap(count, 60)];
+export const pillarAt = (count) => PILLARS.at(count % 60);
 
 /** 子, 卯, 午 and 酉: the middle of each season and of each triad. */
 export const isCardinal = (branch) => branch.index % 3 === 0;

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import AppText from '../../Components/AppText';
 import Confirmation from '../../Components/Confirmation';
+import Deferred from '../../Components/Deferred';
 import Field from '../../Components/form/Field';
 import TextField from '../../Components/form/TextField';
 import { useCheckedForm } from '../../Components/form/useCheckedForm';
@@ -75,12 +76,19 @@ export default function EntryEditor({ day, entry, unsavedForm }) {
           <Notice icon="weather-night">{question}</Notice>
           <Field name="text" as={JournalField} />
         </Panel>
-        <Panel title="Optional" icon="heart-pulse">
-          <Field name="stress" as={ScaleField} label="Stress" names={STRESS_NAMES} optional />
-          <Field name="sleepHours" as={TextField} label="Sleep (hours)" inputMode="decimal" />
-          <Field name="exerciseMin" as={TextField} label="Exercise (minutes)" inputMode="numeric" />
-          <StepsField date={date} isOwnersToday={isOwnersToday} />
-        </Panel>
+        <Deferred>
+          <Panel title="Optional" icon="heart-pulse">
+            <Field name="stress" as={ScaleField} label="Stress" names={STRESS_NAMES} optional />
+            <Field name="sleepHours" as={TextField} label="Sleep (hours)" inputMode="decimal" />
+            <Field
+              name="exerciseMin"
+              as={TextField}
+              label="Exercise (minutes)"
+              inputMode="numeric"
+            />
+            <StepsField date={date} isOwnersToday={isOwnersToday} />
+          </Panel>
+        </Deferred>
       </StackScreen>
       <EntryGuard day={day} entry={entry} isDone={isDone} />
       {isAskingToDelete && (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import Deferred from '../../Components/Deferred';
 import ListPanel from '../../Components/ListPanel';
 import ListRow from '../../Components/ListRow';
 import Segments from '../../Components/Segments';
@@ -21,14 +22,16 @@ export default function FortunePage({ navigation }) {
     <TabScreen title="Fortune">
       <Segments options={SYSTEMS} value={system} onChange={setSystem} />
       {system === 'saju' ? <SajuView /> : <AstrologyView />}
-      <ListPanel>
-        <ListRow
-          icon="account-heart-outline"
-          title="Compatibility"
-          detail="Compare two profiles"
-          onPress={() => setIsComparing(true)}
-        />
-      </ListPanel>
+      <Deferred>
+        <ListPanel>
+          <ListRow
+            icon="account-heart-outline"
+            title="Compatibility"
+            detail="Compare two profiles"
+            onPress={() => setIsComparing(true)}
+          />
+        </ListPanel>
+      </Deferred>
       {isComparing && (
         <CompatibilitySheet
           system={system}

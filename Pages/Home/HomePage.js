@@ -1,5 +1,7 @@
 import { useMemo } from 'react';
 import AdSlot from '../../Components/AdSlot';
+import Deferred from '../../Components/Deferred';
+import Notice from '../../Components/Notice';
 import ScoreSummary from '../../Components/ScoreSummary';
 import TabScreen from '../../Components/TabScreen';
 import TablesEnd from '../../Components/TablesEnd';
@@ -22,7 +24,7 @@ const SHORTCUTS = [
 ];
 
 export default function HomePage({ navigation }) {
-  const { profile, chart } = useProfiles();
+  const { profile, chart, isDetached } = useProfiles();
   const today = useFortuneDate();
   const glance = useMemo(() => dailyGlance(chart, profile, today), [chart, profile, today]);
   const week = datesFrom(today, 7)
@@ -31,6 +33,12 @@ export default function HomePage({ navigation }) {
 
   return (
     <TabScreen title={weekdayAndDate(today)}>
+      {isDetached && (
+        <Notice>
+          Your settings cannot be read, so changes to them last until the app closes. Your profiles
+          and diary are unharmed.
+        </Notice>
+      )}
       {week.length < 7 && <TablesEnd />}
       <ScoreSummary
         score={glance.score}
@@ -38,18 +46,20 @@ export default function HomePage({ navigation }) {
         note={bandOf(glance.score.total) === 'steady' ? null : glance.scoreNote}
         onOpen={() => navigation.navigate('Daily')}
       />
-      <WeekAhead scores={week} onOpen={(date) => navigation.navigate('Daily', { date })} />
-      <LogToday
-        profileId={profile.id}
-        question={glance.question}
-        onOpen={(day) => navigation.navigate('Entry', day)}
-      />
-      <TileGrid>
-        {SHORTCUTS.map(({ page, ...tile }) => (
-          <Tile key={page} {...tile} onPress={() => navigation.navigate(page)} />
-        ))}
-      </TileGrid>
-      <AdSlot placement="home" />
+      <Deferred>
+        <WeekAhead scores={week} onOpen={(date) => navigation.navigate('Daily', { date })} />
+        <LogToday
+          profileId={profile.id}
+          question={glance.question}
+          onOpen={(day) => navigation.navigate('Entry', day)}
+        />
+        <TileGrid>
+          {SHORTCUTS.map(({ page, ...tile }) => (
+            <Tile key={page} {...tile} onPress={() => navigation.navigate(page)} />
+          ))}
+        </TileGrid>
+        <AdSlot placement="home" />
+      </Deferred>
     </TabScreen>
   );
 }

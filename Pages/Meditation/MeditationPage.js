@@ -1,3 +1,4 @@
+import Deferred from '../../Components/Deferred';
 import ListPanel from '../../Components/ListPanel';
 import ListRow from '../../Components/ListRow';
 import TabScreen from '../../Components/TabScreen';
@@ -9,17 +10,19 @@ export default function MeditationPage({ navigation }) {
   return (
     <TabScreen title="Meditation">
       <SoundsPanel />
-      <ListPanel title="Breathing" icon="weather-windy">
-        {Object.entries(BREATHING_PATTERNS).map(([pattern, { title, purpose }]) => (
-          <ListRow
-            key={pattern}
-            title={title}
-            detail={purpose}
-            onPress={() => navigation.navigate('Breathing', { pattern })}
-          />
-        ))}
-      </ListPanel>
-      <RecentSessions />
+      <Deferred>
+        <ListPanel title="Breathing" icon="weather-windy">
+          {Object.entries(BREATHING_PATTERNS).map(([pattern, { title, purpose }]) => (
+            <ListRow
+              key={pattern}
+              title={title}
+              detail={purpose}
+              onPress={() => navigation.navigate('Breathing', { pattern })}
+            />
+          ))}
+        </ListPanel>
+        <RecentSessions />
+      </Deferred>
     </TabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import Deferred from '../../Components/Deferred';
 import ChoiceField from '../../Components/form/ChoiceField';
 import Field from '../../Components/form/Field';
 import LeaveGuard from '../../Components/form/LeaveGuard';
@@ -66,9 +67,11 @@ export default function ProfilePage({ navigation, route }) {
           />
         </Panel>
         <BirthFields />
-        <PlaceFields />
-        <OptionalFields />
-        {existing && <DeleteProfile profile={existing} onDeleted={() => setIsDone(true)} />}
+        <Deferred>
+          <PlaceFields />
+          <OptionalFields />
+          {existing && <DeleteProfile profile={existing} onDeleted={() => setIsDone(true)} />}
+        </Deferred>
       </Screen>
       {!isFirst && (
         <LeaveGuard hasChanges={form.formState.isDirty} isDone={isDone} leave={goHome} />

@@ -3,7 +3,7 @@ import StackScreen from '../../Components/StackScreen';
 import { longDate } from '../../Engine/calendar/dateWords';
 import DayGuide from './DayGuide';
 import PeriodHeader from './PeriodHeader';
-import Section from './Section';
+import Sections from './Sections';
 import { useSajuReading } from './useSajuReading';
 
 export default function DailyPage() {
@@ -19,10 +19,9 @@ export default function DailyPage() {
         onStep={setDate}
       />
       <ScoreSummary score={reading.score} headline={reading.headline} />
-      {reading.sections.map((section) => (
-        <Section key={section.id} {...section} />
-      ))}
-      <DayGuide reading={reading} />
+      <Sections sections={reading.sections}>
+        <DayGuide reading={reading} />
+      </Sections>
     </StackScreen>
   );
 }

@@ -10,6 +10,7 @@ import { characterName, pillarAnimal } from '../../Engine/saju/names';
 import { colors, elementLooks, layout, radius, space } from '../../styles/theme';
 import CycleRail from './CycleRail';
 import Section from './Section';
+import Sections from './Sections';
 import { useSajuReading } from './useSajuReading';
 
 function CyclesSection({ section, cycles }) {
@@ -54,13 +55,16 @@ export default function DestinyPage() {
           <AppText>{reading.tagline}</AppText>
         </View>
       </Panel>
-      {reading.sections.map((section) =>
-        section.id === 'cycles' ? (
-          <CyclesSection key={section.id} section={section} cycles={reading.cycles} />
-        ) : (
-          <Section key={section.id} {...section} />
-        ),
-      )}
+      <Sections
+        sections={reading.sections}
+        render={(section) =>
+          section.id === 'cycles' ? (
+            <CyclesSection key={section.id} section={section} cycles={reading.cycles} />
+          ) : (
+            <Section key={section.id} {...section} />
+          )
+        }
+      />
     </StackScreen>
   );
 }

@@ -8,7 +8,7 @@ import { bandOf } from '../../Engine/score/fortuneScore';
 import { colors } from '../../styles/theme';
 import Headline from './Headline';
 import PeriodHeader from './PeriodHeader';
-import Section from './Section';
+import Sections from './Sections';
 import { useSajuReading } from './useSajuReading';
 
 const BAND_LOOKS = {
@@ -56,9 +56,7 @@ export default function MonthlyPage({ navigation }) {
           Each date with its score. Tap one to read it.
         </AppText>
       </Panel>
-      {reading.sections.map((section) => (
-        <Section key={section.id} {...section} />
-      ))}
+      <Sections sections={reading.sections} />
     </StackScreen>
   );
 }

@@ -1,6 +1,6 @@
 import StackScreen from '../../Components/StackScreen';
 import Headline from './Headline';
-import Section from './Section';
+import Sections from './Sections';
 import { useSajuReading } from './useSajuReading';
 
 export default function WealthPage() {
@@ -8,9 +8,7 @@ export default function WealthPage() {
   return (
     <StackScreen title="Wealth">
       <Headline reading={reading} />
-      {reading.sections.map((section) => (
-        <Section key={section.id} {...section} />
-      ))}
+      <Sections sections={reading.sections} />
     </StackScreen>
   );
 }

@@ -2,7 +2,7 @@ import StackScreen from '../../Components/StackScreen';
 import { fullDate } from '../../Engine/calendar/dateWords';
 import Headline from './Headline';
 import PeriodHeader from './PeriodHeader';
-import Section from './Section';
+import Sections from './Sections';
 import { useSajuReading } from './useSajuReading';
 import YearChart from './YearChart';
 
@@ -26,9 +26,7 @@ export default function YearlyPage({ navigation }) {
         today={today}
         onOpen={(date) => navigation.navigate('Monthly', { date })}
       />
-      {reading.sections.map((section) => (
-        <Section key={section.id} {...section} />
-      ))}
+      <Sections sections={reading.sections} />
     </StackScreen>
   );
 }

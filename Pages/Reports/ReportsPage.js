@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
+import Deferred from '../../Components/Deferred';
 import EmptyState from '../../Components/EmptyState';
 import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
@@ -69,15 +70,21 @@ function Trends({ trends: { periods, measures, entryCount }, range }) {
           {range === 'year' ? ', and each point or bar is a month’s.' : '.'}
         </AppText>
       </Panel>
-      {measures.map((measure) => (
-        <Panel key={measure.field} title={MEASURES[measure.field].name} icon={ICONS[measure.field]}>
-          {measure.average === null ? (
-            <AppText variant="note">Nothing logged in this range.</AppText>
-          ) : (
-            <TrendChart periods={periods} {...measure} />
-          )}
-        </Panel>
-      ))}
+      <Deferred>
+        {measures.map((measure) => (
+          <Panel
+            key={measure.field}
+            title={MEASURES[measure.field].name}
+            icon={ICONS[measure.field]}
+          >
+            {measure.average === null ? (
+              <AppText variant="note">Nothing logged in this range.</AppText>
+            ) : (
+              <TrendChart periods={periods} {...measure} />
+            )}
+          </Panel>
+        ))}
+      </Deferred>
     </>
   );
 }

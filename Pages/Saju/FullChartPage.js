@@ -1,4 +1,5 @@
 import AppText from '../../Components/AppText';
+import Deferred from '../../Components/Deferred';
 import Panel from '../../Components/Panel';
 import StackScreen from '../../Components/StackScreen';
 import { useProfiles } from '../../Context/ProfilesContext';
@@ -148,10 +149,12 @@ export default function FullChartPage() {
   return (
     <StackScreen title="Full chart">
       <Pillars chart={chart} />
-      <Strength chart={chart} />
-      <Contacts chart={chart} />
-      <Stars chart={chart} />
-      <Cycles chart={chart} />
+      <Deferred>
+        <Strength chart={chart} />
+        <Contacts chart={chart} />
+        <Stars chart={chart} />
+        <Cycles chart={chart} />
+      </Deferred>
     </StackScreen>
   );
 }

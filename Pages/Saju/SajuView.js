@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
+import Deferred from '../../Components/Deferred';
 import LinkButton from '../../Components/LinkButton';
 import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
@@ -43,7 +44,9 @@ export default function SajuView() {
         </View>
       </Panel>
       <ElementTiles chart={chart} />
-      <ReadingCards />
+      <Deferred>
+        <ReadingCards />
+      </Deferred>
     </>
   );
 }

@@ -1,4 +1,5 @@
 import AppText from '../../Components/AppText';
+import Deferred from '../../Components/Deferred';
 import FactRow from '../../Components/FactRow';
 import Panel from '../../Components/Panel';
 import StackScreen from '../../Components/StackScreen';
@@ -61,33 +62,35 @@ export default function WorkingsPage() {
         <TermFact name="Year pillar" value={pillarName(year)} terms={[['concept', 'saju']]} />
         <TermFact name="Month pillar" value={pillarName(month)} />
       </Panel>
-      <Panel title="Day and hour" icon="white-balance-sunny">
-        <TermFact
-          name="Day pillar"
-          value={pillarName(day)}
-          detail={
-            hour
-              ? `Days run in an unbroken count of sixty, and turn at ${profile.dayStart === '00:00' ? 'midnight, in the middle of' : '23:00, with'} the Rat hour.`
-              : 'With no time, this is the pillar of the calendar date. A birth close to midnight could belong to the day before or after.'
-          }
-        />
-        <TermFact
-          name="Hour pillar"
-          value={hour ? pillarName(hour) : '—'}
-          detail={
-            hour
-              ? `${workings.solar.time} falls in the two hours of ${hour.branch.hanja}.`
-              : 'Left out, and nothing in your readings rests on it.'
-          }
-        />
-      </Panel>
-      {workings.closeCalls.length > 0 && (
-        <Panel title="A close call" icon="scale-balance">
-          {workings.closeCalls.map(({ text }) => (
-            <AppText key={text}>{text}</AppText>
-          ))}
+      <Deferred>
+        <Panel title="Day and hour" icon="white-balance-sunny">
+          <TermFact
+            name="Day pillar"
+            value={pillarName(day)}
+            detail={
+              hour
+                ? `Days run in an unbroken count of sixty, and turn at ${profile.dayStart === '00:00' ? 'midnight, in the middle of' : '23:00, with'} the Rat hour.`
+                : 'With no time, this is the pillar of the calendar date. A birth close to midnight could belong to the day before or after.'
+            }
+          />
+          <TermFact
+            name="Hour pillar"
+            value={hour ? pillarName(hour) : '—'}
+            detail={
+              hour
+                ? `${workings.solar.time} falls in the two hours of ${hour.branch.hanja}.`
+                : 'Left out, and nothing in your readings rests on it.'
+            }
+          />
         </Panel>
-      )}
+        {workings.closeCalls.length > 0 && (
+          <Panel title="A close call" icon="scale-balance">
+            {workings.closeCalls.map(({ text }) => (
+              <AppText key={text}>{text}</AppText>
+            ))}
+          </Panel>
+        )}
+      </Deferred>
     </StackScreen>
   );
 }

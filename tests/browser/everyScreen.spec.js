@@ -13,7 +13,7 @@ async function faultsOnTour(app, stored, inspect) {
   const { page } = app;
   const faults = [];
   async function look(name) {
-    // Sheets and dialogs are still sliding or fading in.
+    // Sheets are still sliding in, and the foot of a long page follows its top.
     await page.clock.runFor(400);
     await page.evaluate(() => document.fonts.ready);
     faults.push(...(await inspect()).map((fault) => `${name}: ${fault}`));

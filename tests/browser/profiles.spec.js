@@ -216,5 +216,6 @@ test('unreadable settings lock nobody out, and are not written over', async ({ a
   });
   await app.tap(/switch profile/, /^Evening/);
   await expect(app.button('Evening, switch profile')).toBeVisible();
+  await expect(app.text(/settings cannot be read/)).toBeVisible();
   expect(await page.evaluate(() => localStorage.appState)).toBe('{"vers');
 });

@@ -1,6 +1,13 @@
 import * as fc from 'fast-check';
 import { lunarToSolar, parseTypedDate, parseTypedTime } from '../../Engine';
-import { addMonths, dateOfDay, dayNumber, weekdayOf } from '../../Engine/calendar/dates';
+import {
+  addMonths,
+  coveredDayNumber,
+  dateFromParts,
+  dateOfDay,
+  dayNumber,
+  weekdayOf,
+} from '../../Engine/calendar/dates';
 import { parseTypedNumber } from '../../Engine/input/typedNumber';
 import { readBirthDate } from '../../Engine/profile/typedBirth';
 import { isoAt } from '../support/births';
@@ -14,6 +21,24 @@ test('day numbers agree with Date on every day of 1929–2200', () => {
       dayNumber(date) === day &&
       weekdayOf(date) === new Date(date).getUTCDay();
     if (!isRight) wrong.push(date);
+  }
+  expect(wrong).toEqual([]);
+});
+
+test('covered dates agree with Date, and no others are accepted', () => {
+  const wrong = [];
+  for (let year = 1929; year <= 2061; year++) {
+    for (let code = 0; code < 14 * 33; code++) {
+      const date = dateFromParts({ year, month: Math.floor(code / 33), day: code % 33 });
+      const ms = Date.parse(date);
+      const isCovered =
+        year >= 1930 && year <= 2060 && !Number.isNaN(ms) && isoAt(ms).startsWith(date);
+      try {
+        if (coveredDayNumber(date) * 86400000 !== ms || !isCovered) wrong.push(date);
+      } catch {
+        if (isCovered) wrong.push(date);
+      }
+    }
   }
   expect(wrong).toEqual([]);
 });

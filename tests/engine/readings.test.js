@@ -91,6 +91,18 @@ test('no two different charts share a Destiny', () => {
   expect(repeatsIn(bodies)).toEqual([]);
 });
 
+test.each(['daily', 'monthly', 'yearly'])(
+  'a %s reading has a child’s advice until sixteen',
+  (kind) => {
+    const childTexts = packStrings('saju/child').map(([, text]) => text);
+    const countOn = (date) => {
+      const body = bodyOf(sajuReading(kind, SEOUL_1992, date));
+      return childTexts.filter((text) => body.includes(text)).length;
+    };
+    expect([countOn('2008-06-17'), countOn('2009-03-01')]).toEqual([3, 0]);
+  },
+);
+
 test('Destiny says what is uncertain, and only then', () => {
   const body = (changes) =>
     bodyOf(sajuReading('destiny', { ...SEOUL_1992, ...changes }, '2027-01-06'));

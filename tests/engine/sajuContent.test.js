@@ -18,7 +18,7 @@ test('every fragment is reached by some chart on some date', () => {
   const seen = new Set();
   const note = (...texts) =>
     texts.filter(Boolean).forEach((text) => sentencesOf(text).forEach((one) => seen.add(one)));
-  const CHARTS = { destiny: 12000, yearly: 5000, monthly: 2500, daily: 7000, wealth: 1000 };
+  const CHARTS = { destiny: 12000, yearly: 9000, monthly: 5000, daily: 12000, wealth: 1000 };
 
   for (const [kind, count] of Object.entries(CHARTS)) {
     seededProfiles(count, 10, { unknownShare: 0.2 }).forEach((profile, index) => {

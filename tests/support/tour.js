@@ -71,7 +71,7 @@ export const TOUR = [
   stop('Diary, last month', tap('Previous month'), 'December 2026'),
   stop('Reports', tap(/^Reports/), 'not medical advice'),
   stop('Reports, 12 months', tap('12 months'), /is a month’s|Log a few days/, BACK),
-  stop('Meditation', tab('Meditation'), 'No sessions yet'),
+  stop('Meditation', tab('Meditation'), 'Sleep timer'),
   stop('Timer list', tap(/^Sleep timer/), 'End of track', CLOSE),
   stop('Breathing', tap(/^Box/), '6 cycles'),
   stop('Breathing, running', tap('Start'), 'Cycle 1 of 6', BACK),

@@ -1,3 +1,4 @@
+import child from '../../../Content/saju/child/daily.json';
 import actions from '../../../Content/saju/daily/actions.json';
 import contactTexts from '../../../Content/saju/daily/contacts.json';
 import money from '../../../Content/saju/daily/money.json';
@@ -7,6 +8,7 @@ import undertones from '../../../Content/saju/daily/undertones.json';
 import work from '../../../Content/saju/daily/work.json';
 import { sentences } from '../../text/phrases';
 
+import { isChildOn } from './ages';
 import { bestHours, breathingFor, colourFor } from './dailyGuide';
 import { dailyGlance } from './dailyGlance';
 import {
@@ -22,7 +24,9 @@ import {
 export function dailyReading(chart, profile, date) {
   const { influence: today, day, pick, ...glance } = dailyGlance(chart, profile, date);
   const { pillar } = today;
-  const area = (pack, name) => pick((step) => pack[step.stemGod][step[name].verdict]);
+  const isChild = isChildOn(profile, date);
+  const packs = isChild ? child : { work, money, people };
+  const area = (name) => pick((step) => packs[name][step.stemGod][step[name].verdict]);
 
   return {
     ...glance,
@@ -52,23 +56,23 @@ export function dailyReading(chart, profile, date) {
       },
       {
         id: 'work',
-        title: 'Work',
+        title: isChild ? 'Learning' : 'Work',
         verdict: today.work.verdict,
-        text: area(work, 'work'),
+        text: area('work'),
         why: areaReason(chart, today, 'work', pillar.stem, 'day'),
       },
       {
         id: 'money',
         title: 'Money',
         verdict: today.money.verdict,
-        text: area(money, 'money'),
+        text: area('money'),
         why: moneyReason(chart, today, pillar.stem, 'day'),
       },
       {
         id: 'people',
         title: 'People',
         verdict: today.people.verdict,
-        text: area(people, 'people'),
+        text: area('people'),
         why: areaReason(chart, today, 'people', pillar.stem, 'day'),
       },
       {

@@ -1,3 +1,4 @@
+import child from '../../../Content/saju/child/monthly.json';
 import advice from '../../../Content/saju/monthly/advice.json';
 import focus from '../../../Content/saju/monthly/focus.json';
 import people from '../../../Content/saju/monthly/people.json';
@@ -9,6 +10,7 @@ import { listed, paragraphs, sentences } from '../../text/phrases';
 import { pillarOfYear } from '../cycle';
 import { influenceOf } from '../influence';
 
+import { isChildOn } from './ages';
 import { adviceReason, areaReason, godReason, tonePhrase, toneReason } from './reasons';
 import { chartOffset, variantAt } from './rotation';
 
@@ -58,6 +60,9 @@ export function monthlyReading(chart, profile, date, calendar) {
   const stemTurn = Math.floor(pillar.index / 10) + chartOffset(chart);
   const theme = variantAt(themes.stem[month.stemGod][month.tone], stemTurn);
   const { contact } = month.people;
+  const packs = isChildOn(profile, period.start.date)
+    ? child
+    : { focus, people: people.stem, advice };
   return {
     headline: theme.headline,
     period,
@@ -80,7 +85,7 @@ export function monthlyReading(chart, profile, date, calendar) {
         id: 'work',
         title: 'Focus',
         verdict: month.work.verdict,
-        text: focus[month.branchGod][month.work.verdict],
+        text: packs.focus[month.branchGod][month.work.verdict],
         why: areaReason(chart, month, 'work', pillar.branch, 'month'),
       },
       {
@@ -88,7 +93,7 @@ export function monthlyReading(chart, profile, date, calendar) {
         title: 'People',
         verdict: month.people.verdict,
         text: paragraphs(
-          people.stem[month.stemGod][month.people.verdict],
+          packs.people[month.stemGod][month.people.verdict],
           contact && variantAt(people.contact[contact.kind], period.year),
         ),
         why: areaReason(chart, month, 'people', pillar.stem, 'month'),
@@ -96,7 +101,7 @@ export function monthlyReading(chart, profile, date, calendar) {
       {
         id: 'action',
         title: 'Advice',
-        text: advice[month.stemGod][month.tone],
+        text: packs.advice[month.stemGod][month.tone],
         why: adviceReason(month, 'month'),
       },
       daysSection(easyDays, slowerDays),

@@ -1,3 +1,4 @@
+import child from '../../../Content/saju/child/yearly.json';
 import contactTexts from '../../../Content/saju/yearly/contacts.json';
 import money from '../../../Content/saju/yearly/money.json';
 import relationships from '../../../Content/saju/yearly/relationships.json';
@@ -15,6 +16,7 @@ import { elementName, termName } from '../names';
 import { pillarPoints } from '../roles';
 import { stageOf } from '../stages';
 import { starsOfBranch } from '../stars';
+import { isChildOn } from './ages';
 import {
   areaReason,
   contactEntry,
@@ -100,6 +102,8 @@ export function yearlyReading(chart, profile, date, calendar) {
   const { pillar } = period;
   const year = influenceOf(chart, pillar);
   const helpful = chart.helpful.element;
+  const isChild = isChildOn(profile, period.start.date);
+  const packs = isChild ? child : { work, money, people: relationships };
   return {
     headline: themes.stem[year.stemGod][year.tone].headline,
     period,
@@ -112,23 +116,23 @@ export function yearlyReading(chart, profile, date, calendar) {
       themeSection(chart, year, period),
       {
         id: 'work',
-        title: 'Work',
+        title: isChild ? 'Learning' : 'Work',
         verdict: year.work.verdict,
-        text: work[year.stemGod][year.work.verdict],
+        text: packs.work[year.stemGod][year.work.verdict],
         why: areaReason(chart, year, 'work', pillar.stem, 'year'),
       },
       {
         id: 'money',
         title: 'Money',
         verdict: year.money.verdict,
-        text: money[year.branchGod][year.money.verdict],
+        text: packs.money[year.branchGod][year.money.verdict],
         why: moneyReason(chart, year, pillar.branch, 'year'),
       },
       {
         id: 'people',
         title: 'Relationships',
         verdict: year.people.verdict,
-        text: relationships[year.stemGod][year.people.verdict],
+        text: packs.people[year.stemGod][year.people.verdict],
         why: areaReason(chart, year, 'people', pillar.stem, 'year'),
       },
       {

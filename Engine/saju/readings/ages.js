@@ -1,0 +1,5 @@
+const ADULT_AGE = 16;
+
+/** Advice on pay and partners is wrong for a child, whose readings take it from their own packs. */
+export const isChildOn = ({ birthDate }, date) =>
+  date < `${Number(birthDate.slice(0, 4)) + ADULT_AGE}${birthDate.slice(4)}`;
