@@ -1,15 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from 'react-native-paper';
-import { colors, layout, NARROW_WIDTH, radius, space } from '../styles/theme';
+import { colors, layout, radius, space } from '../styles/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
 /** `slim` gives a grid inside it the panel's full width. */
 export default function Panel({ title, icon, slim, style, children }) {
-  // Seven columns of a thumb's width need nearly all of a small phone.
-  const bleeds = useWindowDimensions().width < NARROW_WIDTH && slim;
   return (
-    <Card mode="contained" style={[styles.card, bleeds && styles.bleed]}>
+    <Card mode="contained" style={styles.card}>
       <View style={[styles.content, slim && styles.slim, style]}>
         {title && (
           <View style={layout.row}>
@@ -28,6 +26,5 @@ export default function Panel({ title, icon, slim, style, children }) {
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.slate, borderRadius: radius.panel },
   content: { padding: space.lg, gap: space.md },
-  bleed: { marginHorizontal: 2 - space.md },
-  slim: { paddingHorizontal: space.xs - 1, paddingVertical: space.sm, gap: space.xs },
+  slim: { paddingHorizontal: 2, paddingVertical: space.sm, gap: space.xs },
 });

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { bandOf } from '../Engine/score/fortuneScore';
-import { layout, space } from '../styles/theme';
+import { space } from '../styles/theme';
 import AppText from './AppText';
+import BesideFigure from './BesideFigure';
 import LinkButton from './LinkButton';
 import Panel from './Panel';
 import ScoreRing from './ScoreRing';
@@ -24,23 +25,20 @@ export default function ScoreSummary({ score, headline, note, onOpen }) {
 
   return (
     <Panel>
-      <View style={styles.summary}>
-        <ScoreRing score={score.total} name="Fortune score" />
-        <View style={styles.words}>
-          {onOpen ? (
-            <Tappable label={`${title}. ${headline} Open the Daily reading`} onPress={onOpen}>
-              {words}
-            </Tappable>
-          ) : (
-            words
-          )}
-          <LinkButton
-            label="How this adds up"
-            onPress={() => setIsExplained(true)}
-            style={styles.link}
-          />
-        </View>
-      </View>
+      <BesideFigure figure={<ScoreRing score={score.total} name="Fortune score" />}>
+        {onOpen ? (
+          <Tappable label={`${title}. ${headline} Open the Daily reading`} onPress={onOpen}>
+            {words}
+          </Tappable>
+        ) : (
+          words
+        )}
+        <LinkButton
+          label="How this adds up"
+          onPress={() => setIsExplained(true)}
+          style={styles.link}
+        />
+      </BesideFigure>
       {note && <AppText variant="note">{note}</AppText>}
       {isExplained && <ScoreSheet score={score} onClose={() => setIsExplained(false)} />}
     </Panel>
@@ -48,7 +46,5 @@ export default function ScoreSummary({ score, headline, note, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { ...layout.row, gap: space.lg },
-  words: layout.fill,
   link: { marginBottom: -space.md },
 });

@@ -1,7 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { backdrop, colors, layout, space, TOUCH_SIZE } from '../styles/theme';
+import { backdrop, colors, layout, NARROW_WIDTH, space, TOUCH_SIZE } from '../styles/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { RevealFieldContext, useFieldReveal } from './useFieldReveal';
@@ -13,6 +19,8 @@ import { RevealFieldContext, useFieldReveal } from './useFieldReveal';
 export default function Screen({ title, onBack, actions, footer, inTabs, children }) {
   const insets = useSafeAreaInsets();
   const { reveal, scrollRef, contentRef, onLayout, onScroll } = useFieldReveal();
+  // Seven columns of a thumb's width need nearly all of a small phone.
+  const gutter = useWindowDimensions().width < NARROW_WIDTH ? space.xs : space.md;
   const bottom = inTabs ? 0 : insets.bottom;
 
   return (
@@ -43,7 +51,10 @@ export default function Screen({ title, onBack, actions, footer, inTabs, childre
         >
           <View
             ref={contentRef}
-            style={[styles.content, { paddingBottom: space.lg + (footer ? 0 : bottom) }]}
+            style={[
+              styles.content,
+              { paddingHorizontal: gutter, paddingBottom: space.lg + (footer ? 0 : bottom) },
+            ]}
           >
             <RevealFieldContext value={reveal}>{children}</RevealFieldContext>
           </View>
@@ -69,6 +80,6 @@ const styles = StyleSheet.create({
   },
   headerWithBack: { paddingLeft: space.xs },
   scroll: { flexGrow: 1 },
-  content: { ...layout.page, flexGrow: 1, gap: space.md, paddingHorizontal: space.md },
+  content: { ...layout.page, flexGrow: 1, gap: space.md },
   footer: { backgroundColor: colors.navy, paddingHorizontal: space.md, paddingTop: space.sm },
 });

@@ -29,7 +29,7 @@ export default function Tile({
         {title}
       </AppText>
       {detail && (
-        <AppText variant="caption" color={ink}>
+        <AppText variant="caption" color={ink} maxFontSizeMultiplier={1.3}>
           {detail}
         </AppText>
       )}

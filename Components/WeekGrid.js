@@ -45,7 +45,7 @@ export default function WeekGrid({ days, today, describe, onPress }) {
 }
 
 // A hair under a seventh, so that rounding never pushes Saturday onto the next row.
-const COLUMN = 14.28;
+const COLUMN = 14.285;
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import AdSlot from '../../Components/AdSlot';
 import Deferred from '../../Components/Deferred';
 import Notice from '../../Components/Notice';
@@ -10,7 +11,7 @@ import TileGrid from '../../Components/TileGrid';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { useFortuneDate } from '../../Context/TodayContext';
 import { datesFrom, LAST_DATE } from '../../Engine/calendar/dates';
-import { weekdayAndDate } from '../../Engine/calendar/dateWords';
+import { briefDate, weekdayAndDate } from '../../Engine/calendar/dateWords';
 import { dailyGlance } from '../../Engine/saju/readings/dailyGlance';
 import { bandOf, scorerFor } from '../../Engine/score/fortuneScore';
 import LogToday from './LogToday';
@@ -23,16 +24,27 @@ const SHORTCUTS = [
   { page: 'Insights', title: 'Insights', icon: 'lightbulb-on-outline' },
 ];
 
+// What the profile chip and the gear leave of the header, and a bold letter's width in it.
+const HEADER_TAKEN = 215;
+const LETTER_WIDTH = 13;
+
+function titleFor(date, width) {
+  const title = weekdayAndDate(date);
+  const fits = title.length * LETTER_WIDTH <= width - HEADER_TAKEN;
+  return fits ? title : `${title.slice(0, 3)} ${briefDate(date)}`;
+}
+
 export default function HomePage({ navigation }) {
   const { profile, chart, isDetached } = useProfiles();
   const today = useFortuneDate();
+  const { width, fontScale } = useWindowDimensions();
   const glance = useMemo(() => dailyGlance(chart, profile, today), [chart, profile, today]);
   const week = datesFrom(today, 7)
     .filter((date) => date <= LAST_DATE)
     .map(scorerFor(profile, chart));
 
   return (
-    <TabScreen title={weekdayAndDate(today)}>
+    <TabScreen title={titleFor(today, width / fontScale)}>
       {isDetached && (
         <Notice>
           Your settings cannot be read, so changes to them last until the app closes. Your profiles

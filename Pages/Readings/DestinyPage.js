@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '../../Components/AppText';
+import BesideFigure from '../../Components/BesideFigure';
 import Hanja from '../../Components/Hanja';
 import Panel from '../../Components/Panel';
 import TermButton from '../../Components/reading/TermButton';
 import StackScreen from '../../Components/StackScreen';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { characterName, pillarAnimal } from '../../Engine/saju/names';
-import { colors, elementLooks, layout, radius, space } from '../../styles/theme';
+import { colors, elementLooks, radius } from '../../styles/theme';
 import CycleRail from './CycleRail';
 import Section from './Section';
 import Sections from './Sections';
@@ -35,25 +36,28 @@ export default function DestinyPage() {
 
   return (
     <StackScreen title="Destiny">
-      <Panel style={styles.summary}>
-        <TermButton
-          label={`Your day master: ${dayMaster.hanja}, ${characterName(dayMaster)}`}
-          terms={[
-            ['stem', dayMaster.hanja],
-            ['concept', 'dayMaster'],
-          ]}
-          style={[styles.emblem, { borderColor: `${color}66` }]}
+      <Panel>
+        <BesideFigure
+          figure={
+            <TermButton
+              label={`Your day master: ${dayMaster.hanja}, ${characterName(dayMaster)}`}
+              terms={[
+                ['stem', dayMaster.hanja],
+                ['concept', 'dayMaster'],
+              ]}
+              style={[styles.emblem, { borderColor: `${color}66` }]}
+            >
+              <Hanja size={48} color={color}>
+                {dayMaster.hanja}
+              </Hanja>
+            </TermButton>
+          }
         >
-          <Hanja size={48} color={color}>
-            {dayMaster.hanja}
-          </Hanja>
-        </TermButton>
-        <View style={layout.fill}>
           <AppText variant="title" tight>
             {reading.headline}
           </AppText>
           <AppText>{reading.tagline}</AppText>
-        </View>
+        </BesideFigure>
       </Panel>
       <Sections
         sections={reading.sections}
@@ -70,7 +74,6 @@ export default function DestinyPage() {
 }
 
 const styles = StyleSheet.create({
-  summary: { ...layout.row, gap: space.lg },
   emblem: {
     width: 80,
     height: 80,

@@ -41,7 +41,7 @@ export default function MonthlyPage({ navigation }) {
         unit="month"
         firstDate={start.date}
         lastDate={lastDate}
-        dates={`${dayAndMonth(start.date)} ${start.time} to ${fullDate(end.date)} ${end.time}`}
+        dates={`${dayAndMonth(start.date)} ${start.time} to\n${fullDate(end.date)} ${end.time}`}
         onStep={setDate}
       />
       <Headline reading={reading} unit="month" />

@@ -7,33 +7,36 @@ import { positionName } from '../../Engine/tarot/spreads';
 import { colors, layout, space } from '../../styles/theme';
 import CardFace from './CardFace';
 
+function FaceAndName({ card, position }) {
+  return (
+    <View style={styles.face}>
+      <CardFace card={card} />
+      <View style={layout.fill}>
+        <AppText variant="note">{position}</AppText>
+        {card.revealed ? (
+          <>
+            <AppText variant="heading" role="heading" aria-level={3} maxFontSizeMultiplier={1.4}>
+              {DECK[card.cardId].name}
+            </AppText>
+            <AppText variant="note" color={colors.gold}>
+              {card.reversed ? 'Reversed' : 'Upright'}
+            </AppText>
+          </>
+        ) : (
+          <AppText variant="strong">Tap to reveal</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
 export default function SpreadCards({ reading }) {
   return reading.cards.map((card, index) => {
     const position = positionName(reading, index);
-    const content = (
-      <>
-        <CardFace card={card} />
-        <View style={layout.fill}>
-          <AppText variant="caption">{position}</AppText>
-          {card.revealed ? (
-            <>
-              <AppText variant="strong" role="heading" aria-level={3}>
-                {DECK[card.cardId].name}
-              </AppText>
-              <AppText variant="note" color={colors.gold}>
-                {card.reversed ? 'Reversed' : 'Upright'}
-              </AppText>
-              <AppText>{meaningOf(card, reading.topic)}</AppText>
-            </>
-          ) : (
-            <AppText variant="strong">Tap to reveal</AppText>
-          )}
-        </View>
-      </>
-    );
     return card.revealed ? (
-      <View key={card.cardId} style={[styles.card, styles.opened]} aria-live="polite">
-        {content}
+      <View key={card.cardId} style={styles.card} aria-live="polite">
+        <FaceAndName card={card} position={position} />
+        <AppText>{meaningOf(card, reading.topic)}</AppText>
       </View>
     ) : (
       <Tappable
@@ -42,13 +45,13 @@ export default function SpreadCards({ reading }) {
         onPress={() => revealCard(reading, index)}
         style={styles.card}
       >
-        {content}
+        <FaceAndName card={card} position={position} />
       </Tappable>
     );
   });
 }
 
 const styles = StyleSheet.create({
-  card: { ...layout.row, ...layout.inset, gap: space.md },
-  opened: { alignItems: 'flex-start' },
+  card: { ...layout.inset, gap: space.sm },
+  face: { ...layout.row, gap: space.md },
 });

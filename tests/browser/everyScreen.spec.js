@@ -21,6 +21,8 @@ async function faultsOnTour(app, stored, inspect) {
       await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
   }
 
+  // The same cards every run.
+  await page.addInitScript(() => (Math.random = () => 0.2));
   await app.open();
   await app.button('I understand').waitFor();
   await look('Disclaimer');
