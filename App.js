@@ -14,7 +14,7 @@ import { TodayProvider } from './Context/TodayContext';
 import { report } from './Device/report';
 import RootStack from './Navigation/RootStack';
 import { navigationTheme, paperTheme } from './styles/libraryThemes';
-import { HANJA_FONT } from './styles/theme';
+import { HANJA_FONT } from './styles/tokens';
 
 export default function App() {
   // Home does not use the font, so nothing waits for it.

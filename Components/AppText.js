@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { TIGHT_SCALE, typography } from '../styles/theme';
+import { TIGHT_SCALE, typography } from '../styles/tokens';
 
 const LARGE_SCALES = { figure: 1.2, display: 1.4, title: 1.6 };
 

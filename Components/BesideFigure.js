@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { layout, space } from '../styles/theme';
+import { layout, space } from '../styles/tokens';
 
 const NARROWEST_WORDS = 130;
 

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { colors, radius, space } from '../styles/theme';
+import { colors, radius, space } from '../styles/tokens';
 import { selectedLabel } from './selectedLabel';
 
 export default function ChoiceChip({ label, isSelected = false, onPress }) {

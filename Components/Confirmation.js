@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
-import { layout, radius, space } from '../styles/theme';
+import { layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import PillButton from './PillButton';
 

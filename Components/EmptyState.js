@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../styles/theme';
+import { layout, space } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import Panel from './Panel';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../styles/theme';
+import { layout, space } from '../styles/tokens';
 import AppText from './AppText';
 
 /** A name and its value on one line, with an explanation beneath. */

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, HANJA_FONT } from '../styles/theme';
+import { colors, HANJA_FONT } from '../styles/tokens';
 import AppText from './AppText';
 
 /** Stems and branches in the bundled serif, so that pillars look alike on every phone. */

@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import { colors } from '../styles/theme';
+import { colors } from '../styles/tokens';
 
 /** Decoration only: the control around it carries the name. */
 export default function Icon({ name, size = 24, color = colors.gold }) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, TOUCH_SIZE } from '../styles/theme';
+import { colors, TOUCH_SIZE } from '../styles/tokens';
 import Icon from './Icon';
 import Tappable from './Tappable';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, TOUCH_SIZE } from '../styles/theme';
+import { colors, TOUCH_SIZE } from '../styles/tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
 

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../styles/theme';
+import { space } from '../styles/tokens';
 import Panel from './Panel';
 import RowList from './RowList';
 

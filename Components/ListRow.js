@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, space } from '../styles/theme';
+import { colors, layout, space } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';

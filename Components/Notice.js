@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout } from '../styles/theme';
+import { colors, layout } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, layout, radius, space } from '../styles/theme';
+import { colors, layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import Sheet from './Sheet';
 import Tappable from './Tappable';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from 'react-native-paper';
-import { colors, layout, radius, space } from '../styles/theme';
+import { colors, layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfiles } from '../Context/ProfilesContext';
 import { fullDate } from '../Engine/calendar/dateWords';
-import { colors, layout, radius, space } from '../styles/theme';
+import { colors, layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 import ListRow from './ListRow';

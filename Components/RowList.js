@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../styles/theme';
+import { colors } from '../styles/tokens';
 
 /** Rows with a hairline between them. */
 export default function RowList({ children }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colors, layout } from '../styles/theme';
+import { colors, layout } from '../styles/tokens';
 import AppText from './AppText';
 
 const SIZE = 112;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { bandOf } from '../Engine/score/fortuneScore';
-import { space } from '../styles/theme';
+import { space } from '../styles/tokens';
 import AppText from './AppText';
 import BesideFigure from './BesideFigure';
 import LinkButton from './LinkButton';

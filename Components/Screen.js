@@ -7,7 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { backdrop, colors, layout, NARROW_WIDTH, space, TOUCH_SIZE } from '../styles/theme';
+import { backdrop, colors, layout, NARROW_WIDTH, space, TOUCH_SIZE } from '../styles/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { RevealFieldContext, useFieldReveal } from './useFieldReveal';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
-import { colors, PAGE_WIDTH, radius, space, TIGHT_SCALE, typography } from '../styles/theme';
+import { colors, PAGE_WIDTH, radius, space, TIGHT_SCALE, typography } from '../styles/tokens';
 import { selectedLabel } from './selectedLabel';
 
 /** `options` are { value, label }. `inPanel` darkens the track to stand out from a panel. */

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, layout, radius, space } from '../styles/theme';
+import { colors, layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { layout } from '../styles/theme';
+import { layout } from '../styles/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 

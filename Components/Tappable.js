@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { TOUCH_SIZE } from '../styles/theme';
+import { TOUCH_SIZE } from '../styles/tokens';
 
 /**
  * The base of every control: a thumb's size, a name, and a visible press. The name must hold the

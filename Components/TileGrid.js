@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../styles/theme';
+import { space } from '../styles/tokens';
 
 export default function TileGrid({ children }) {
   return <View style={styles.grid}>{children}</View>;

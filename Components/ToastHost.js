@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colors, layout, PAGE_WIDTH, radius, space } from '../styles/theme';
+import { colors, layout, PAGE_WIDTH, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 

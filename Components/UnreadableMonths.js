@@ -1,5 +1,5 @@
 import { monthAndYear } from '../Engine/calendar/dateWords';
-import { colors } from '../styles/theme';
+import { colors } from '../styles/tokens';
 import Notice from './Notice';
 
 const CAUSES = {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { weekdayOf } from '../Engine/calendar/dates';
 import { WEEKDAY_NAMES } from '../Engine/calendar/dateWords';
-import { colors, layout, radius, space } from '../styles/theme';
+import { colors, layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
 

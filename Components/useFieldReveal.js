@@ -1,5 +1,5 @@
 import { createContext, useCallback, useRef } from 'react';
-import { space } from '../styles/theme';
+import { space } from '../styles/tokens';
 
 /** A field calls this with the ref of its view, to be kept on screen. */
 export const RevealFieldContext = createContext(() => {});

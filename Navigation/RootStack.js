@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useProfiles } from '../Context/ProfilesContext';
-import { layout } from '../styles/theme';
+import { layout } from '../styles/tokens';
 
 const Stack = createStackNavigator();
 

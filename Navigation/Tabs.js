@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import AppText from '../Components/AppText';
 import Icon from '../Components/Icon';
-import { colors } from '../styles/theme';
+import { colors } from '../styles/tokens';
 
 // Phones have this on already. On the web it takes hidden tabs out of the keyboard's reach.
 enableScreens();

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import pLimit from 'p-limit';
 import { utf8Length } from '../Engine/text/length';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 // Android writes a value of over 2 MB without complaint and then cannot read it.
 const MAX_VALUE_BYTES = 2000000;
 

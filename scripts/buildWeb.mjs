@@ -2,35 +2,17 @@
 import { execSync } from 'node:child_process';
 import { existsSync, readdirSync, statSync } from 'node:fs';
 
-const FOLDERS = [
-  'Navigation',
-  'Pages',
-  'Components',
-  'Context',
-  'Storage',
-  'Device',
-  'Engine',
-  'Content',
-  'styles',
-  'assets',
-];
-const FILES = [
-  'App.js',
-  'index.js',
-  'app.json',
-  'package.json',
-  'babel.config.js',
-  'metro.config.js',
-];
 const PAGE = 'dist/index.html';
+const NOT_SOURCE =
+  /^(\.|node_modules$|dist$|build$|docs$|tests$|test-results$|scripts$|android$|ios$)/;
 
-const sources = [
-  ...FILES,
-  ...FOLDERS,
-  ...FOLDERS.flatMap((folder) =>
-    readdirSync(folder, { recursive: true }).map((path) => `${folder}/${path}`),
-  ),
-];
+const withContents = (path) =>
+  statSync(path).isDirectory()
+    ? [path, ...readdirSync(path, { recursive: true }).map((inner) => `${path}/${inner}`)]
+    : [path];
+const sources = readdirSync('.')
+  .filter((name) => !NOT_SOURCE.test(name))
+  .flatMap(withContents);
 const builtAt = existsSync(PAGE) ? statSync(PAGE).mtimeMs : 0;
 
 if (sources.some((path) => statSync(path).mtimeMs > builtAt)) {

@@ -1,7 +1,7 @@
 import { DarkTheme } from '@react-navigation/native';
 // Paper's Babel plugin has no path for its themes, and its index would load every component.
 import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes/v3/DarkTheme';
-import { colors } from './theme';
+import { colors } from './tokens';
 
 export const paperTheme = {
   ...MD3DarkTheme,

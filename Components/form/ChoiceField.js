@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 import ChoiceChip from '../ChoiceChip';
 import FieldFrame from './FieldFrame';
 

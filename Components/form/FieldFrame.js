@@ -1,6 +1,6 @@
 import { useContext, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../styles/theme';
+import { colors, space } from '../../styles/tokens';
 import AppText from '../AppText';
 import { RevealFieldContext } from '../useFieldReveal';
 

@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radius, space, typography } from '../../styles/theme';
+import { colors, radius, space, typography } from '../../styles/tokens';
 import FieldFrame from './FieldFrame';
 
 export default function TextField({ label, hint, error, onChange, style, ref, ...props }) {

@@ -1,4 +1,4 @@
-import { colors } from '../../styles/theme';
+import { colors } from '../../styles/tokens';
 import Notice from '../Notice';
 import TermButton from './TermButton';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { termsIn } from '../../Engine/saju/glossary';
 import { termOf } from '../../Engine/saju/names';
-import { colors, layout, space } from '../../styles/theme';
+import { colors, layout, space } from '../../styles/tokens';
 import AppText from '../AppText';
 import Sheet from '../Sheet';
 

@@ -2,7 +2,7 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { dayNumber } from '../../Engine/calendar/dates';
 import { wrap } from '../../Engine/wrap';
-import { colors, layout, radius, space, TOUCH_SIZE, typography } from '../../styles/theme';
+import { colors, layout, radius, space, TOUCH_SIZE, typography } from '../../styles/tokens';
 import { localDate } from '../clock';
 
 const BANNERS = [

@@ -15,7 +15,7 @@ const daysBefore = (year, month) =>
 const twoDigitsAt = (text, at) => text.charCodeAt(at) * 10 + text.charCodeAt(at + 1) - 528;
 
 export const pad = (number) => (number < 10 ? `0${number}` : `${number}`);
-export const daysInMonth = (year, month) => daysBefore(year, month + 1) - daysBefore(year, month);
+const daysInMonth = (year, month) => daysBefore(year, month + 1) - daysBefore(year, month);
 export const dateFromParts = ({ year, month, day }) => `${year}-${pad(month)}-${pad(day)}`;
 
 /** A day past the month's end runs on into the next month. */

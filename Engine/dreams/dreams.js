@@ -2,7 +2,7 @@ import entries from '../../Content/dreams/entries.json';
 import themes from '../../Content/dreams/themes.json';
 
 export const DREAM_THEMES = themes;
-export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_LENGTH = 100;
 const MOST_RESULTS = 20;
 
 export const dreamById = (id) => entries.find((entry) => entry.id === id);

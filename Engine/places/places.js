@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import table from '../../Content/tables/places.json';
 import { searchKey } from './searchKey.mjs';
 
-export const MAX_PLACE_LENGTH = 100;
+const MAX_PLACE_LENGTH = 100;
 const MAX_RESULTS = 6;
 const MAX_WORDS = 8;
 // One of several namesakes is taken unasked only if it is this many times the size of the next.

@@ -1,7 +1,7 @@
 import glossary from '../../Content/saju/glossary.json';
 
 /** Every term as { kind, key, english, hangul, hanja, meaning }. */
-export const GLOSSARY = Object.entries(glossary).flatMap(([kind, terms]) =>
+const GLOSSARY = Object.entries(glossary).flatMap(([kind, terms]) =>
   Object.entries(terms).map(([key, term]) => ({ kind, key, ...term })),
 );
 

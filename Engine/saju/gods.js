@@ -1,10 +1,10 @@
 import { ELEMENTS } from './cycle';
 
 /** By how many steps round the elements a character stands from the day master. */
-export const GROUPS = ['peer', 'output', 'wealth', 'officer', 'resource'];
+const GROUPS = ['peer', 'output', 'wealth', 'officer', 'resource'];
 
 /** Two to a group: the day master's own polarity, then the other. */
-export const GODS = [
+const GODS = [
   'friend',
   'robWealth',
   'eatingGod',

@@ -1,7 +1,7 @@
 import { wrap } from '../wrap';
 import { BRANCHES } from './cycle';
 
-export const STAGES = [
+const STAGES = [
   'birth',
   'bath',
   'dressing',

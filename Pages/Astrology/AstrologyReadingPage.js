@@ -7,7 +7,7 @@ import { useFortuneDate } from '../../Context/TodayContext';
 import { deviceOffsetAt } from '../../Device/clock';
 import { DAY_SEC, dayNumber } from '../../Engine/calendar/dates';
 import { astrologyReading } from '../../Engine/sky/astrologyReading';
-import { colors } from '../../styles/theme';
+import { colors } from '../../styles/tokens';
 import { ASTROLOGY_CARDS } from './astrologyCards';
 
 export default function AstrologyReadingPage({ route }) {

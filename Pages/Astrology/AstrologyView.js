@@ -10,7 +10,7 @@ import { useProfiles } from '../../Context/ProfilesContext';
 import { signChangeNote } from '../../Engine/sky/astrologyReading';
 import { natalSigns, SIGN_NAMES } from '../../Engine/sky/natalSigns';
 import { capitalised } from '../../Engine/text/phrases';
-import { colors, layout, radius, space } from '../../styles/theme';
+import { colors, layout, radius, space } from '../../styles/tokens';
 import { ASTROLOGY_CARDS } from './astrologyCards';
 
 function Sign({ point, sign }) {

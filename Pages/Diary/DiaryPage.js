@@ -14,7 +14,7 @@ import { useToday } from '../../Context/TodayContext';
 import { addDays, addMonths, datesOfMonth, FIRST_DATE, monthOf } from '../../Engine/calendar/dates';
 import { monthAndYear, weekdayAndDate } from '../../Engine/calendar/dateWords';
 import { MOOD_NAMES } from '../../Engine/diary/measures';
-import { layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/tokens';
 import MoodDot from './MoodDot';
 
 // Flying west over the date line can put an entry up to two days after today.

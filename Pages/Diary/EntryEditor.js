@@ -19,7 +19,7 @@ import { fullDate } from '../../Engine/calendar/dateWords';
 import { MOOD_NAMES, STRESS_NAMES } from '../../Engine/diary/measures';
 import { sajuChart } from '../../Engine/saju/chart';
 import { dailyGlance } from '../../Engine/saju/readings/dailyGlance';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 import { entryFieldsOf, entrySchema, formValuesOf } from './entryForm';
 import EntryGuard from './EntryGuard';
 import JournalField from './JournalField';

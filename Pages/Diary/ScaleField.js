@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
 import FieldFrame from '../../Components/form/FieldFrame';
 import Tappable from '../../Components/Tappable';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/tokens';
 import MoodDot from './MoodDot';
 
 /** A level from 1 to 5. If `optional`, a second tap clears it. */

@@ -7,7 +7,7 @@ import PillButton from '../../Components/PillButton';
 import { useHealthAccess } from '../../Context/useHealthAccess';
 import { localDate } from '../../Device/clock';
 import StepSource from '../../Device/steps/StepSource';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 
 function hintFor({ canFill, permission, source, foundNothing }) {
   if (source === 'device') return 'From your phone’s health data.';

@@ -6,7 +6,7 @@ import Panel from '../../Components/Panel';
 import PillButton from '../../Components/PillButton';
 import Screen from '../../Components/Screen';
 import { useProfiles } from '../../Context/ProfilesContext';
-import { layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/tokens';
 
 export default function DisclaimerPage() {
   const { acceptDisclaimer } = useProfiles();

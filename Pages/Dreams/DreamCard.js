@@ -4,7 +4,7 @@ import AppText from '../../Components/AppText';
 import ChoiceChip from '../../Components/ChoiceChip';
 import Panel from '../../Components/Panel';
 import { DREAM_THEMES, dreamById } from '../../Engine/dreams/dreams';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 
 export default function DreamCard({ dream: { keyword, theme, meaning, related } }) {
   const navigation = useNavigation();

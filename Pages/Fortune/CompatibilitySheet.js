@@ -10,7 +10,7 @@ import Segments from '../../Components/Segments';
 import Sheet from '../../Components/Sheet';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { compatibility } from '../../Engine/compatibility/compatibility';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 import { SYSTEMS } from './systems';
 
 function Comparison({ profile, others, firstSystem }) {

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
+import BarButton from '../../Components/BarButton';
 import Panel from '../../Components/Panel';
-import Tappable from '../../Components/Tappable';
+
 import { weekdayAndDate, weekdayName } from '../../Engine/calendar/dateWords';
-import { colors, space } from '../../styles/theme';
+import { colors, layout, space } from '../../styles/tokens';
 
 const POINT_HEIGHT = 0.6;
 
@@ -15,22 +16,19 @@ export default function WeekAhead({ scores, onOpen }) {
       </AppText>
       <View style={styles.days}>
         {scores.map(({ date, total }, index) => (
-          <Tappable
+          <BarButton
             key={date}
             label={`Score ${total}, ${weekdayAndDate(date)}`}
             onPress={() => onOpen(date)}
-            style={styles.day}
+            figure={total}
+            height={total * POINT_HEIGHT}
+            color={index === 0 ? colors.mint : colors.mintDim}
+            style={layout.fill}
           >
-            <AppText variant="caption" tight>
-              {total}
-            </AppText>
-            <View
-              style={[styles.bar, { height: total * POINT_HEIGHT }, index === 0 && styles.today]}
-            />
             <AppText variant="caption" tight>
               {weekdayName(date).slice(0, 3)}
             </AppText>
-          </Tappable>
+          </BarButton>
         ))}
       </View>
     </Panel>
@@ -40,7 +38,4 @@ export default function WeekAhead({ scores, onOpen }) {
 const styles = StyleSheet.create({
   title: { paddingHorizontal: space.md, paddingTop: space.xs },
   days: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  bar: { width: 22, borderRadius: 7, backgroundColor: colors.mintDim },
-  today: { backgroundColor: colors.mint },
 });

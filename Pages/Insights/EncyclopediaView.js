@@ -5,7 +5,7 @@ import ChoiceField from '../../Components/form/ChoiceField';
 import Panel from '../../Components/Panel';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { encyclopediaList } from '../../Engine/insights/encyclopedia';
-import { colors, layout, space } from '../../styles/theme';
+import { colors, layout, space } from '../../styles/tokens';
 
 const LISTS = [
   { value: 'bloodType', label: 'Blood type' },

@@ -9,7 +9,7 @@ import Tappable from '../../Components/Tappable';
 import questions from '../../Content/insights/quiz.json';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { typeFromAnswers } from '../../Engine/insights/personality';
-import { colors, layout, radius } from '../../styles/theme';
+import { colors, layout, radius } from '../../styles/tokens';
 
 export default function QuizPage() {
   const { profile, saveProfile } = useProfiles();

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import AppText from '../../Components/AppText';
-import { colors, layout } from '../../styles/theme';
+import { colors, layout } from '../../styles/tokens';
 
 const SIZE = 220;
 const FULL = SIZE / 2 - 4;

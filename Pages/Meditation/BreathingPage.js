@@ -11,7 +11,7 @@ import { saveSession } from '../../Context/meditation';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { BREATHING_PATTERNS, CYCLES, cycleSeconds } from '../../Engine/meditation/breathing';
 import { capitalised, counted } from '../../Engine/text/phrases';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 import BreathCircle from './BreathCircle';
 import BreathingSession from './BreathingSession';
 import { durationOf } from './durations';

@@ -11,7 +11,7 @@ import { SOUNDS } from '../../Content/sounds';
 import { soundPlayer, toggleSound, useSoundState } from '../../Context/meditation';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { TIMER_MINUTES } from '../../Engine/meditation/sleepTimer';
-import { colors, layout, TOUCH_SIZE } from '../../styles/theme';
+import { colors, layout, TOUCH_SIZE } from '../../styles/tokens';
 import { countdownOf } from './durations';
 import { useNow } from './useNow';
 

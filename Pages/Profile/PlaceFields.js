@@ -12,7 +12,7 @@ import RowList from '../../Components/RowList';
 import { useToday } from '../../Context/TodayContext';
 import { offsetName } from '../../Engine/calendar/dateWords';
 import { nearbySpellings, searchPlaces } from '../../Engine/places/places';
-import { colors } from '../../styles/theme';
+import { colors } from '../../styles/tokens';
 import OffsetField from './OffsetField';
 import { formPlace, placeOffsets } from './profileForm';
 

@@ -13,7 +13,7 @@ import Screen from '../../Components/Screen';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { useFortuneDate } from '../../Context/TodayContext';
 import { timestamp } from '../../Device/clock';
-import { layout } from '../../styles/theme';
+import { layout } from '../../styles/tokens';
 import BirthFields from './BirthFields';
 import DeleteProfile from './DeleteProfile';
 import OptionalFields from './OptionalFields';

@@ -4,7 +4,7 @@ import AppText from '../../Components/AppText';
 import Hanja from '../../Components/Hanja';
 import Tappable from '../../Components/Tappable';
 import { pillarAnimal } from '../../Engine/saju/names';
-import { colors, layout, space } from '../../styles/theme';
+import { colors, layout, space } from '../../styles/tokens';
 
 const STOP_WIDTH = 58;
 const DOT = 14;

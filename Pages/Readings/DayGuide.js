@@ -8,7 +8,7 @@ import { useProfiles } from '../../Context/ProfilesContext';
 import { useToday } from '../../Context/TodayContext';
 import { BREATHING_PATTERNS } from '../../Engine/meditation/breathing';
 import { listed } from '../../Engine/text/phrases';
-import { colors, layout, radius } from '../../styles/theme';
+import { colors, layout, radius } from '../../styles/tokens';
 
 export default function DayGuide({ reading: { date, bestHours, colour, breathing, question } }) {
   const navigation = useNavigation();

@@ -8,7 +8,7 @@ import TermButton from '../../Components/reading/TermButton';
 import StackScreen from '../../Components/StackScreen';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { characterName, pillarAnimal } from '../../Engine/saju/names';
-import { colors, elementLooks, radius } from '../../styles/theme';
+import { colors, elementLooks, radius } from '../../styles/tokens';
 import CycleRail from './CycleRail';
 import Section from './Section';
 import Sections from './Sections';

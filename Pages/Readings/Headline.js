@@ -2,7 +2,7 @@ import AppText from '../../Components/AppText';
 import Panel from '../../Components/Panel';
 import { tonePhrase } from '../../Engine/saju/readings/reasons';
 import { capitalised } from '../../Engine/text/phrases';
-import { colors, space } from '../../styles/theme';
+import { colors, space } from '../../styles/tokens';
 
 export default function Headline({ reading: { headline, tone }, unit }) {
   return (

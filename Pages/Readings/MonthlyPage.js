@@ -5,7 +5,7 @@ import WeekGrid from '../../Components/WeekGrid';
 import { dateParts } from '../../Engine/calendar/dates';
 import { dayAndMonth, fullDate, monthName, weekdayName } from '../../Engine/calendar/dateWords';
 import { bandOf } from '../../Engine/score/fortuneScore';
-import { colors } from '../../styles/theme';
+import { colors } from '../../styles/tokens';
 import Headline from './Headline';
 import PeriodHeader from './PeriodHeader';
 import Sections from './Sections';

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
+import BarButton from '../../Components/BarButton';
 import Hanja from '../../Components/Hanja';
 import Panel from '../../Components/Panel';
-import Tappable from '../../Components/Tappable';
 import { nearestCoveredDate } from '../../Engine/calendar/dates';
 import { briefDate } from '../../Engine/calendar/dateWords';
 import { tonePhrase } from '../../Engine/saju/readings/reasons';
 import { signed } from '../../Engine/text/phrases';
-import { colors, radius, space } from '../../styles/theme';
+import { colors, radius, space } from '../../styles/tokens';
 
 const TONE_COLORS = { easy: colors.mint, steady: colors.mintDim, slow: colors.outline };
 /** From −10 points to +10. */
@@ -21,7 +21,7 @@ export default function YearChart({ months, today, onOpen }) {
       </AppText>
       <View style={styles.months}>
         {months.map(({ pillar, start, lastDate, points, tone }) => (
-          <Tappable
+          <BarButton
             key={start.date}
             label={`${signed(points)}, ${pillar.hanja}, ${briefDate(start.date)} onward: ${tonePhrase(tone, 'month')}`}
             disabled={
@@ -29,21 +29,15 @@ export default function YearChart({ months, today, onOpen }) {
             }
             onPress={() => onOpen(nearestCoveredDate(start.date))}
             style={[styles.month, start.date <= today && today <= lastDate && styles.now]}
+            figure={signed(points)}
+            height={barHeight(points)}
+            color={TONE_COLORS[tone]}
           >
-            <AppText variant="caption" tight>
-              {signed(points)}
-            </AppText>
-            <View
-              style={[
-                styles.bar,
-                { height: barHeight(points), backgroundColor: TONE_COLORS[tone] },
-              ]}
-            />
             <Hanja size={14}>{pillar.hanja}</Hanja>
             <AppText variant="caption" tight>
               {briefDate(start.date)}
             </AppText>
-          </Tappable>
+          </BarButton>
         ))}
       </View>
     </Panel>
@@ -55,14 +49,10 @@ const styles = StyleSheet.create({
   months: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, paddingHorizontal: space.xs },
   month: {
     width: '16.66%',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 2,
     paddingVertical: space.xs,
     borderRadius: radius.row,
     borderWidth: 2,
     borderColor: colors.clear,
   },
   now: { borderColor: colors.gold },
-  bar: { width: 22, borderRadius: 6 },
 });

@@ -14,7 +14,7 @@ import { useToday } from '../../Context/TodayContext';
 import { MEASURES } from '../../Engine/diary/measures';
 import { counted } from '../../Engine/text/phrases';
 import { monthsOfRange, trendsOf } from '../../Engine/trends/trends';
-import { layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/tokens';
 import { figureOf } from './figures';
 import TrendChart from './TrendChart';
 

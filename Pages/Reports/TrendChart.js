@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
 import { MEASURES } from '../../Engine/diary/measures';
 import { grouped } from '../../Engine/text/phrases';
-import { colors, typography } from '../../styles/theme';
+import { colors, typography } from '../../styles/tokens';
 import { axisName, figureOf, marksUpTo, periodName } from './figures';
 
 const HEIGHT = 150;

@@ -5,7 +5,7 @@ import Panel from '../../Components/Panel';
 import TermButton from '../../Components/reading/TermButton';
 import { ELEMENTS } from '../../Engine/saju/cycle';
 import { elementName, termName } from '../../Engine/saju/names';
-import { colors, elementLooks, layout, radius, space } from '../../styles/theme';
+import { colors, elementLooks, layout, radius, space } from '../../styles/tokens';
 
 /** A tile is full at this share, or at the chart's largest if that is more. */
 const FULL_SHARE = 45;

@@ -5,7 +5,7 @@ import TermButton from '../../Components/reading/TermButton';
 import { POSITIONS } from '../../Engine/saju/cycle';
 import { characterName, elementName, termName } from '../../Engine/saju/names';
 import { capitalised } from '../../Engine/text/phrases';
-import { colors, elementLooks, layout, radius, space } from '../../styles/theme';
+import { colors, elementLooks, layout, radius, space } from '../../styles/tokens';
 
 const ONE_LINE_WIDTH = 375;
 

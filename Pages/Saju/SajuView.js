@@ -7,7 +7,7 @@ import Notice from '../../Components/Notice';
 import Panel from '../../Components/Panel';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { birthWorkings } from '../../Engine/saju/workings';
-import { layout, space } from '../../styles/theme';
+import { layout, space } from '../../styles/tokens';
 import ElementTiles from './ElementTiles';
 import PillarGrid from './PillarGrid';
 import ReadingCards from './ReadingCards';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
 import Icon from '../../Components/Icon';
 import { DECK } from '../../Engine/tarot/deck';
-import { colors, elementLooks, layout, radius, space } from '../../styles/theme';
+import { colors, elementLooks, layout, radius, space } from '../../styles/tokens';
 
 const SUIT_LOOKS = {
   wands: { icon: 'magic-staff', color: elementLooks.fire.color },

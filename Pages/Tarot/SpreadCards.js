@@ -4,7 +4,7 @@ import Tappable from '../../Components/Tappable';
 import { revealCard } from '../../Context/tarot';
 import { DECK, meaningOf } from '../../Engine/tarot/deck';
 import { positionName } from '../../Engine/tarot/spreads';
-import { colors, layout, space } from '../../styles/theme';
+import { colors, layout, space } from '../../styles/tokens';
 import CardFace from './CardFace';
 
 function FaceAndName({ card, position }) {

@@ -1,6 +1,7 @@
+import glossary from '../../Content/saju/glossary.json';
 import { SAJU_KINDS, sajuChart, sajuReading } from '../../Engine';
 import { addDays, datesFrom } from '../../Engine/calendar/dates';
-import { GLOSSARY, termsIn } from '../../Engine/saju/glossary';
+import { termsIn } from '../../Engine/saju/glossary';
 import { seededProfiles, SEOUL_1992 } from '../support/births';
 import {
   BANNED_TOPICS,
@@ -188,8 +189,9 @@ describe('periods', () => {
 });
 
 test('every glossary term has its three names and a meaning', () => {
-  expect(GLOSSARY.length).toBeGreaterThan(130);
-  for (const term of GLOSSARY) {
+  const terms = Object.values(glossary).flatMap(Object.values);
+  expect(terms.length).toBeGreaterThan(130);
+  for (const term of terms) {
     expect(term).toMatchObject({
       english: expect.stringMatching(/^[A-Z]/),
       hangul: expect.stringMatching(/^[가-힣]/),

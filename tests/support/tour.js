@@ -80,7 +80,7 @@ export const TOUR = [
   stop('Confirmation', tap('Delete all data'), 'Delete all data?', tap('Cancel'), BACK),
 ];
 
-export const controlOn = (page, { role, name }) =>
+const controlOn = (page, { role, name }) =>
   page.getByRole(role, { name, exact: typeof name === 'string' });
 
 /** Walks the tour. `open(stop, control)` must tap the control; `look(name)` then sees the screen. */
