@@ -1,15 +1,23 @@
 import { StyleSheet, View } from 'react-native';
+import { colors } from '../styles/tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
 
-/** One column of a bar chart: its figure, its bar, and `children` beneath. */
-export default function BarButton({ figure, height, color, style, children, ...props }) {
+/**
+ * One column of a bar chart: its figure, its bar, and `children` beneath. With `depth`, that much
+ * room lies under a zero line, and a negative `height` hangs into it.
+ */
+export default function BarButton({ figure, height, depth, color, style, children, ...props }) {
+  const bar = <View style={[styles.bar, { height: Math.abs(height), backgroundColor: color }]} />;
   return (
     <Tappable style={[styles.column, style]} {...props}>
       <AppText variant="caption" tight>
         {figure}
       </AppText>
-      <View style={[styles.bar, { height, backgroundColor: color }]} />
+      <View style={styles.plot}>
+        {height > 0 && bar}
+        {depth && <View style={[styles.belowZero, { height: depth }]}>{height < 0 && bar}</View>}
+      </View>
       {children}
     </Tappable>
   );
@@ -17,5 +25,7 @@ export default function BarButton({ figure, height, color, style, children, ...p
 
 const styles = StyleSheet.create({
   column: { alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
-  bar: { width: 22, borderRadius: 7 },
+  plot: { alignSelf: 'stretch' },
+  bar: { alignSelf: 'center', width: 22, borderRadius: 5 },
+  belowZero: { borderTopWidth: 1, borderTopColor: colors.outline },
 });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { layout, radius, space } from '../styles/tokens';
 import AppText from './AppText';
@@ -14,11 +14,13 @@ export default function Confirmation({
   onConfirm,
   onCancel,
 }) {
+  // In points: on iOS, Paper would take a percentage of the dialog's own height.
+  const maxHeight = useWindowDimensions().height * 0.8;
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { maxHeight }]}>
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <AppText variant="title" role="heading" aria-level={2}>
             {title}
@@ -40,7 +42,7 @@ export default function Confirmation({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radius.panel, maxHeight: '90%' },
+  dialog: { borderRadius: radius.panel },
   content: { gap: space.lg, padding: space.xl, paddingTop: 0 },
   button: { flexGrow: 1, maxWidth: '100%' },
 });

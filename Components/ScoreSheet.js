@@ -1,4 +1,5 @@
 import { useProfiles } from '../Context/ProfilesContext';
+import { pillarName } from '../Engine/saju/names';
 import { rolePhrase, withElement } from '../Engine/saju/readings/reasons';
 import { rolePoints } from '../Engine/saju/roles';
 import { SIGN_NAMES } from '../Engine/sky/natalSigns';
@@ -20,7 +21,8 @@ export default function ScoreSheet({ score, onClose }) {
         A number from 30 to 70, drawn once for this profile and this date. It is pure chance.
       </FactRow>
       <FactRow name="The day’s elements" value={signed(element)}>
-        The day is {pillar.hanja}. {worth(pillar.stem)} {worth(pillar.branch)}
+        Each day has two Saju characters, and this one is {pillarName(pillar)}. {worth(pillar.stem)}{' '}
+        {worth(pillar.branch)}
       </FactRow>
       <FactRow name="The Moon" value={signed(moon)}>
         The Moon is in {SIGN_NAMES[moonSign]} and your Sun sign is {SIGN_NAMES[sunSign]}:{' '}

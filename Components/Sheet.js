@@ -38,6 +38,7 @@ export default function Sheet({ title, onClose, children }) {
           </View>
           <ScrollView
             contentContainerStyle={[styles.content, { paddingBottom: space.lg + insets.bottom }]}
+            keyboardShouldPersistTaps="handled"
             tabIndex={0}
           >
             {children}

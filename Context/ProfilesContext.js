@@ -46,12 +46,14 @@ function actionsFor(setStored, isDetached) {
       attempt('Could not save the profile', async () =>
         merge({ profiles: await storeProfile(profile) }),
       ),
-    deleteProfile: (profileId, activeId) =>
+    deleteProfile: (profileId, { isActive, hasSteps }) =>
       attempt('Could not delete the profile', async () => {
         if (soundPlayer.session?.profileId === profileId) soundPlayer.abandon();
+        // The next profile becomes the owner, and must not get this one's steps unasked.
+        if (hasSteps) await setAppState({ healthPermission: 'unasked' });
         const profiles = await removeProfile(profileId);
         merge({ profiles });
-        if (activeId === profileId) await setAppState({ activeProfileId: profiles[0].id });
+        if (isActive) await setAppState({ activeProfileId: profiles[0].id });
       }),
     eraseEverything() {
       soundPlayer.abandon();

@@ -4,7 +4,7 @@ import { report } from '../Device/report';
 import { monthOf, nearestCoveredDate } from '../Engine/calendar/dates';
 import { fortuneScore } from '../Engine/score/fortuneScore';
 import { diary, removeEntry, storeEntry } from '../Storage/diaryStore';
-import { loadDraft, removeDraft, storeDraft } from '../Storage/draftStore';
+import { drafts, loadDraft, removeDraft, storeDraft } from '../Storage/draftStore';
 import { outcomeOf } from '../Storage/records';
 import { attempt } from './attempt';
 import { useStored } from './useStored';
@@ -16,14 +16,16 @@ const loadMonths = (profileId, months) =>
 export const useDiaryMonths = (profileId, months) =>
   useStored(diary, loadMonths, profileId, months);
 
+export const useDraftDates = (profileId) => useStored(drafts, drafts.storedDates, profileId);
+
 /** A day's saved entry, and the unsaved form if the app was closed in the middle of an edit. */
 export async function openDay(day) {
   const { records, problem } = await diary.loadMonth(day.profileId, monthOf(day.date));
   const entry = records.find(({ date }) => date === day.date) ?? null;
-  const { value: draft } = await outcomeOf(loadDraft(day));
+  const { value: draft, problem: draftProblem } = await outcomeOf(loadDraft(day));
   // A draft older than the last save has been overtaken by it.
   const isCurrent = draft?.basedOn === (entry?.updatedAt ?? null);
-  return { entry, problem, unsavedForm: isCurrent ? draft.form : null };
+  return { entry, problem, draftProblem, unsavedForm: isCurrent ? draft.form : null };
 }
 
 // A draft is a safety net: its failure is no news to the writer, who is told when Save fails.

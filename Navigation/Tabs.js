@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import AppText from '../Components/AppText';
@@ -6,7 +7,7 @@ import Icon from '../Components/Icon';
 import { colors } from '../styles/tokens';
 
 // Phones have this on already. On the web it takes hidden tabs out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 58;

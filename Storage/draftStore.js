@@ -1,7 +1,7 @@
 // What is typed in the Entry Editor but not yet saved, in case the system closes the app.
 import { object, string } from 'yup';
 import { requireProfile } from './profileStore';
-import { queued, readRecord, removeRecords, writeRecord } from './records';
+import { keyEndings, queued, readRecord, removeRecords, writeRecord } from './records';
 
 const schema = object({
   /** The `updatedAt` of the entry that was being edited, or null for a new one. */
@@ -9,7 +9,10 @@ const schema = object({
   form: object().required(),
 }).required();
 
-const keyOf = ({ profileId, date }) => `draft:${profileId}:${date}`;
+const prefixOf = (profileId) => `draft:${profileId}:`;
+const keyOf = ({ profileId, date }) => prefixOf(profileId) + date;
+
+export const drafts = { prefixOf, storedDates: (profileId) => keyEndings(prefixOf(profileId)) };
 
 export const loadDraft = (day) => queued(() => readRecord(keyOf(day), schema));
 

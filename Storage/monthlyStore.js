@@ -1,7 +1,7 @@
 import { array } from 'yup';
 import { monthOf } from '../Engine/calendar/dates';
 import { requireProfile } from './profileStore';
-import { outcomeOf, queued, readRecord, removeRecords, storedKeys, writeRecord } from './records';
+import { keyEndings, outcomeOf, queued, readRecord, removeRecords, writeRecord } from './records';
 
 /** Records with a `profileId` and a `date`, kept under `<type>:<profileId>:<YYYY-MM>`. */
 export function monthlyStore(type, recordSchema) {
@@ -16,14 +16,7 @@ export function monthlyStore(type, recordSchema) {
   }
 
   /** The months that hold records, newest first. */
-  async function storedMonths(profileId) {
-    const prefix = prefixOf(profileId);
-    const keys = (await queued(storedKeys)).filter((key) => key.startsWith(prefix));
-    return keys
-      .map((key) => key.slice(prefix.length))
-      .sort()
-      .reverse();
-  }
+  const storedMonths = (profileId) => keyEndings(prefixOf(profileId));
 
   /** The newest `wanted` records, reading no more months than hold them. */
   async function loadRecent(profileId, wanted) {

@@ -58,6 +58,15 @@ export async function writeRecord(key, schema, data) {
 
 export const storedKeys = () => AsyncStorage.getAllKeys();
 
+/** What follows `prefix` in each key that has it, last first. This one queues itself. */
+export async function keyEndings(prefix) {
+  const keys = (await queued(storedKeys)).filter((key) => key.startsWith(prefix));
+  return keys
+    .map((key) => key.slice(prefix.length))
+    .sort()
+    .reverse();
+}
+
 export async function removeRecords(keys) {
   if (keys.length === 0) return;
   try {

@@ -5,10 +5,10 @@ import AppText from '../AppText';
 import { RevealFieldContext } from '../useFieldReveal';
 
 /** A control with its label above and its error or hint below. `ref.focus()` scrolls to it. */
-export default function FieldFrame({ label, hint, error, ref, children }) {
+export default function FieldFrame({ label, hint, error, roomBelow, ref, children }) {
   const reveal = useContext(RevealFieldContext);
   const view = useRef(null);
-  useImperativeHandle(ref, () => ({ focus: () => reveal(view) }), [reveal]);
+  useImperativeHandle(ref, () => ({ focus: () => reveal(view, roomBelow) }), [reveal, roomBelow]);
 
   return (
     <View ref={view} collapsable={false} style={styles.frame}>

@@ -3,18 +3,29 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, radius, space, typography } from '../../styles/tokens';
 import FieldFrame from './FieldFrame';
 
-export default function TextField({ label, hint, error, onChange, style, ref, ...props }) {
+export default function TextField({
+  label,
+  hint,
+  error,
+  roomBelow,
+  onChange,
+  style,
+  ref,
+  ...props
+}) {
   const frame = useRef(null);
   const [hasFocus, setHasFocus] = useState(false);
   useImperativeHandle(ref, () => ({ focus: () => frame.current.focus() }), []);
 
   return (
-    <FieldFrame ref={frame} label={label} hint={hint} error={error}>
+    <FieldFrame ref={frame} label={label} hint={hint} error={error} roomBelow={roomBelow}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.outline}
-        selectionColor={colors.mint}
+        // Android paints this behind selected text, so it must stay dark enough for white.
+        selectionColor={colors.mintDim}
+        cursorColor={colors.mint}
         keyboardAppearance="dark"
         onChangeText={onChange}
         onFocus={() => {

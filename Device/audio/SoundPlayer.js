@@ -128,8 +128,10 @@ export default class SoundPlayer {
     this.session.earlierMs = this.playedMs(now);
     this.session.since = isSounding ? now : null;
     this.update({ phase: isSounding ? 'playing' : 'paused' });
+    // Android's lock-screen Play skips audio focus, without which a call would not pause the sound.
+    if (isSounding) this.speaker.play();
     // A paused app may never wake again.
-    if (!isSounding) this.save();
+    else this.save();
   }
 
   /** The system resumes after a call, and a headset's button still works, after the sound has ended. */

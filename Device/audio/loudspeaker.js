@@ -1,4 +1,5 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { Platform } from 'react-native';
 import { report } from '../report';
 
 const STATUS_INTERVAL_MS = 250;
@@ -11,7 +12,11 @@ export function openLoudspeaker(onStatus) {
     interruptionMode: 'doNotMix',
   }).catch(report);
   // Empty at first: a load error comes on one event only, so the listener must be there before.
-  const player = createAudioPlayer(null, { updateInterval: STATUS_INTERVAL_MS });
+  const player = createAudioPlayer(null, {
+    updateInterval: STATUS_INTERVAL_MS,
+    // Or iOS would tell the podcast that we interrupted to resume, just as the sleeper drops off.
+    keepAudioSessionActive: true,
+  });
   player.addListener('playbackStatusUpdate', onStatus);
   let isOnLockScreen = false;
 
@@ -40,7 +45,9 @@ export function openLoudspeaker(onStatus) {
     },
     release() {
       player.pause();
-      if (isOnLockScreen) player.setActiveForLockScreen(false);
+      // On iOS each activation adds button handlers that are never removed, so there it stays on.
+      if (!isOnLockScreen || Platform.OS === 'ios') return;
+      player.setActiveForLockScreen(false);
       isOnLockScreen = false;
     },
     // Asked of the player, as a status may be stale, and on the web misreports both of these.

@@ -28,10 +28,11 @@ function relationOf(a, b) {
 
 function sajuHalf(a, b) {
   const relation = relationOf(a, b);
-  const named = (stem) => `${stem.hanja} ${characterName(stem)}`;
+
   return {
     score: outOfHundred(RELATIONS[relation].points),
-    why: `Your day masters are ${named(a)} and ${named(b)}: ${RELATIONS[relation].name}.`,
+    sides: [characterName(a), characterName(b)],
+    relation: RELATIONS[relation].name,
     text: paragraphs(pairText(texts.elements, a.element, b.element), texts.relation[relation]),
   };
 }
@@ -40,7 +41,8 @@ function astrologyHalf(a, b) {
   const { key, name, points } = signAspect(a, b);
   return {
     score: outOfHundred(points),
-    why: `Your Sun signs are ${SIGN_NAMES[a]} and ${SIGN_NAMES[b]}: ${name}.`,
+    sides: [SIGN_NAMES[a], SIGN_NAMES[b]],
+    relation: name,
     text: paragraphs(
       texts.aspects[key],
       pairText(texts.signElements, SIGN_ELEMENTS[a % 4], SIGN_ELEMENTS[b % 4]),

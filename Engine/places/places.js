@@ -4,6 +4,7 @@ import { searchKey } from './searchKey.mjs';
 
 const MAX_PLACE_LENGTH = 100;
 const MAX_RESULTS = 6;
+const MAX_SUGGESTIONS = 3;
 const MAX_WORDS = 8;
 // One of several namesakes is taken unasked only if it is this many times the size of the next.
 const CLEAR_LEAD = 10;
@@ -127,10 +128,22 @@ export function searchPlaces(text) {
 
 export const findPlaces = (text) => searchPlaces(text).places;
 
-/** Towns whose name is a slip or two from the text, or that match without its region. */
+function largestTownsIn(areaKey) {
+  const isArea = (line) => line.includes(`|${areaKey}|`);
+  if (!table.regions.some(isArea) && !Object.values(table.countries).some(isArea)) return [];
+  const towns = [];
+  for (let index = 0; index < table.rows.length && towns.length < MAX_SUGGESTIONS; index++) {
+    const { areaKeys, place } = rowAt(index);
+    if (isArea(areaKeys)) towns.push(place);
+  }
+  return towns;
+}
+
+/** For text that matches no town: a named region's largest, or towns a slip or two away. */
 export function nearbySpellings(text) {
   const key = searchKey(wordsOf(text.split(',')[0]).join(' '));
-  if (key.length < 3) return [];
+  const inArea = largestTownsIn(key);
+  if (inArea.length > 0 || key.length < 3) return inArea;
   const slack = key.length < 5 ? 1 : 2;
   const near = [];
   table.keys.forEach((keys, index) => {
@@ -144,7 +157,7 @@ export function nearbySpellings(text) {
   });
   return near
     .sort((a, b) => a.cost - b.cost)
-    .slice(0, 3)
+    .slice(0, MAX_SUGGESTIONS)
     .map(({ index }) => rowAt(index).place);
 }
 

@@ -15,10 +15,10 @@ const REMEDIES = {
 };
 
 const CLIMATES = {
-  午: { key: 'hot', element: 'water' },
-  未: { key: 'hot', element: 'water' },
-  子: { key: 'cold', element: 'fire' },
-  丑: { key: 'cold', element: 'fire' },
+  午: { key: 'hot', element: 'water', foe: 'earth' },
+  未: { key: 'hot', element: 'water', foe: 'earth' },
+  子: { key: 'cold', element: 'fire', foe: 'water' },
+  丑: { key: 'cold', element: 'fire', foe: 'water' },
 };
 
 function imbalanceOf(dayMaster, balance, strength) {
@@ -49,6 +49,8 @@ export function elementRoles(pillars, balance, strength) {
     const from = ranking.indexOf(climate.element);
     ranking.splice(from, 1);
     ranking.splice(Math.max(0, from - 2), 0, climate.element);
+    // Of the two costly elements, the worse is now the one that restrains the new helpful one.
+    if (from <= 2 && ranking[3] === climate.foe) ranking.push(...ranking.splice(3, 1));
   }
 
   const roleOf = (element) => ROLES[ranking.indexOf(element)];

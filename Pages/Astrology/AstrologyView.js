@@ -52,7 +52,8 @@ export default function AstrologyView() {
         ))}
         {signs.rising === null && (
           <AppText variant="note">
-            A third sign needs a birth time and a town from the list.
+            A third sign needs{' '}
+            {profile.birthTime === null ? 'your birth time' : 'a birthplace from the list'}.
           </AppText>
         )}
       </Panel>

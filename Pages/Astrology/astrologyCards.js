@@ -1,15 +1,15 @@
 export const ASTROLOGY_CARDS = {
-  overall: { title: 'Overall', icon: 'compass-rose', detail: 'Your Sun, Moon and rising' },
-  yearly: { title: 'Yearly transits', icon: 'calendar-star', detail: 'Jupiter to Pluto' },
+  overall: { title: 'Overall', icon: 'compass-rose', detail: 'What your signs say' },
+  yearly: { title: 'Yearly transits', icon: 'calendar-star', detail: 'The slow planets' },
   monthly: {
     title: 'Monthly transits',
     icon: 'calendar-month-outline',
-    detail: 'The Sun and Mars',
+    detail: 'The month’s closest aspects',
   },
   daily: {
     title: 'Daily transits',
     icon: 'white-balance-sunny',
-    detail: 'The Moon, Mercury and Venus',
+    detail: 'The Moon and the fast planets',
   },
   love: { title: 'Love', icon: 'heart-outline', detail: 'Your Venus and Mars' },
   social: { title: 'Social', icon: 'account-group-outline', detail: 'Your Mercury and Jupiter' },

@@ -7,6 +7,7 @@ import Panel from '../../Components/Panel';
 import Stepper from '../../Components/Stepper';
 import TabScreen from '../../Components/TabScreen';
 import UnreadableMonths from '../../Components/UnreadableMonths';
+import UnsavedEntries from '../../Components/UnsavedEntries';
 import WeekGrid from '../../Components/WeekGrid';
 import { useDiaryMonths } from '../../Context/diary';
 import { useProfiles } from '../../Context/ProfilesContext';
@@ -45,6 +46,7 @@ export default function DiaryPage({ navigation }) {
 
   return (
     <TabScreen title="Diary">
+      <UnsavedEntries />
       <Panel slim>
         <Stepper
           title={monthAndYear(month)}

@@ -27,7 +27,7 @@ import ScaleField from './ScaleField';
 import StepsField from './StepsField';
 
 /** `day` fixes the profile and the date, so neither midnight nor a switch can misfile the entry. */
-export default function EntryEditor({ day, entry, unsavedForm }) {
+export default function EntryEditor({ day, entry, unsavedForm, draftProblem }) {
   const { date, profileId } = day;
   const { profiles } = useProfiles();
   const [profile] = useState(() => profiles.find(({ id }) => id === profileId));
@@ -71,6 +71,11 @@ export default function EntryEditor({ day, entry, unsavedForm }) {
           <AppText variant="note">
             {profile.name} · fortune score {entry?.fortuneScore ?? score.total}
           </AppText>
+          {draftProblem && (
+            <Notice>
+              Unsaved words for this day could not be read. Reopen the day to try again.
+            </Notice>
+          )}
           {unsavedForm && <Notice>Here is what you had typed. It is not saved yet.</Notice>}
           <Field name="mood" as={ScaleField} label="Mood" names={MOOD_NAMES} withFaces />
           <Notice icon="weather-night">{question}</Notice>
@@ -90,7 +95,12 @@ export default function EntryEditor({ day, entry, unsavedForm }) {
           </Panel>
         </Deferred>
       </StackScreen>
-      <EntryGuard day={day} entry={entry} isDone={isDone} />
+      <EntryGuard
+        day={day}
+        entry={entry}
+        isDraftUnreadable={Boolean(draftProblem)}
+        isDone={isDone}
+      />
       {isAskingToDelete && (
         <Confirmation
           title="Delete this entry?"

@@ -8,10 +8,12 @@ import { differsFrom, formValuesOf } from './entryForm';
 const PAUSE_MS = 700;
 
 /** Guards unsaved words: asks before leaving, and keeps a draft in case the app is closed. */
-export default function EntryGuard({ day, entry, isDone }) {
+export default function EntryGuard({ day, entry, isDraftUnreadable, isDone }) {
   const values = useWatch();
   const hasChanges = differsFrom(formValuesOf(entry), values);
-  const needsDraft = hasChanges && !isDone;
+  // A draft that could not be read is left alone until a save or a deletion overtakes it.
+  const isLeftAlone = isDraftUnreadable && !isDone;
+  const needsDraft = hasChanges && !isDone && !isLeftAlone;
   const isDiscarded = useRef(false);
 
   useEffect(() => {
@@ -26,12 +28,12 @@ export default function EntryGuard({ day, entry, isDone }) {
   }, [needsDraft, day, entry, values]);
 
   useEffect(() => {
-    if (!needsDraft) dropDraft(day);
-  }, [needsDraft, day]);
+    if (!needsDraft && !isLeftAlone) dropDraft(day);
+  }, [needsDraft, isLeftAlone, day]);
 
   function discard() {
     isDiscarded.current = true;
-    dropDraft(day);
+    if (!isLeftAlone) dropDraft(day);
   }
 
   return <LeaveGuard hasChanges={hasChanges} isDone={isDone} onDiscard={discard} />;

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../Components/AppText';
 import Field from '../../Components/form/Field';
 import TextField from '../../Components/form/TextField';
 import PillButton from '../../Components/PillButton';
@@ -13,7 +14,7 @@ function hintFor({ canFill, permission, source, foundNothing }) {
   if (source === 'device') return 'From your phone’s health data.';
   if (!canFill) return null;
   if (permission === 'denied') return 'Health access is off, so type your steps.';
-  if (permission === 'unasked') return 'Fill this in from your phone’s health data?';
+
   return foundNothing && 'No steps could be read, so type them.';
 }
 
@@ -52,6 +53,9 @@ export default function StepsField({ date, isOwnersToday: canFill }) {
       />
       {canFill && permission === 'unasked' && (
         <View style={layout.wrap}>
+          <AppText variant="note" style={styles.offer}>
+            Fill this in from your phone’s health data?
+          </AppText>
           <PillButton label="Allow" look="quiet" onPress={request} />
           <PillButton label="No thanks" look="quiet" onPress={decline} />
         </View>
@@ -59,3 +63,5 @@ export default function StepsField({ date, isOwnersToday: canFill }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ offer: { width: '100%' } });

@@ -12,12 +12,14 @@ const UNITS = {
   steps: /(steps?|보|걸음)$/,
 };
 
+const EXAMPLES = { sleepHours: '7.5', exerciseMin: '30', steps: '8,000' };
+
 function readMeasure(values, field) {
   const { name, min, max, step, unit } = MEASURES[field];
   const isWhole = step === 1;
   const number = parseTypedNumber(values[field], { isWhole, unit: UNITS[field] });
   if (number === null) return null;
-  refuseIf(Number.isNaN(number), `Write the ${unit} as a number, like ${isWhole ? 30 : 7.5}.`);
+  refuseIf(Number.isNaN(number), `Write the ${unit} as a number, like ${EXAMPLES[field]}.`);
   refuseIf(number < min || number > max, `${name} must be from ${min} to ${grouped(max)} ${unit}.`);
   refuseIf(
     number % step !== 0,

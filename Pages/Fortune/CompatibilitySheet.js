@@ -1,3 +1,4 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../Components/AppText';
@@ -16,10 +17,9 @@ import { SYSTEMS } from './systems';
 function Comparison({ profile, others, firstSystem }) {
   const [otherId, setOtherId] = useState(others[0].id);
   const [system, setSystem] = useState(firstSystem);
-  const result = compatibility(
-    profile,
-    others.find(({ id }) => id === otherId),
-  );
+  const other = others.find(({ id }) => id === otherId);
+  const result = compatibility(profile, other);
+  const { sides, relation, text } = result[system];
 
   return (
     <>
@@ -33,20 +33,26 @@ function Comparison({ profile, others, firstSystem }) {
         <ScoreRing score={result.score} name="Compatibility" />
       </View>
       <Segments options={SYSTEMS} value={system} onChange={setSystem} inPanel />
-      <Paragraphs text={result[system].text} />
-      <AppText variant="note">The score is the average of two halves.</AppText>
+      <AppText variant="strong">
+        {profile.name} is {sides[0]} and {other.name} is {sides[1]}: {relation}.
+      </AppText>
+      <Paragraphs text={text} />
+      <AppText variant="note">
+        The score is the average of two halves: your day masters in Saju, and your Sun signs.
+      </AppText>
       {SYSTEMS.map(({ value, label }) => (
-        <FactRow key={value} name={label} value={result[value].score}>
-          {result[value].why}
-        </FactRow>
+        <FactRow key={value} name={label} value={result[value].score} />
       ))}
     </>
   );
 }
 
-export default function CompatibilitySheet({ system, onAddProfile, onClose }) {
+export default function CompatibilitySheet({ system, onClose }) {
+  const navigation = useNavigation();
   const { profile, profiles } = useProfiles();
   const others = profiles.filter(({ id }) => id !== profile.id);
+  // The sheet steps aside for the profile form, and returns with someone to compare.
+  if (!useIsFocused()) return null;
   return (
     <Sheet title="Compatibility" onClose={onClose}>
       {others.length > 0 ? (
@@ -56,7 +62,11 @@ export default function CompatibilitySheet({ system, onAddProfile, onClose }) {
           <AppText>
             It takes two. Add a partner, a friend or a relative to compare with {profile.name}.
           </AppText>
-          <PillButton label="Add a profile" icon="plus" onPress={onAddProfile} />
+          <PillButton
+            label="Add a profile"
+            icon="plus"
+            onPress={() => navigation.navigate('Profile', { isCompanion: true })}
+          />
         </>
       )}
     </Sheet>

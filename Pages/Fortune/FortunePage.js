@@ -9,14 +9,9 @@ import SajuView from '../Saju/SajuView';
 import CompatibilitySheet from './CompatibilitySheet';
 import { SYSTEMS } from './systems';
 
-export default function FortunePage({ navigation }) {
+export default function FortunePage() {
   const [system, setSystem] = useState('saju');
   const [isComparing, setIsComparing] = useState(false);
-
-  function addProfile() {
-    setIsComparing(false);
-    navigation.navigate('Profile');
-  }
 
   return (
     <TabScreen title="Fortune">
@@ -35,7 +30,7 @@ export default function FortunePage({ navigation }) {
       {isComparing && (
         <CompatibilitySheet
           system={system}
-          onAddProfile={addProfile}
+
           onClose={() => setIsComparing(false)}
         />
       )}

@@ -8,10 +8,11 @@ import TabScreen from '../../Components/TabScreen';
 import TablesEnd from '../../Components/TablesEnd';
 import Tile from '../../Components/Tile';
 import TileGrid from '../../Components/TileGrid';
+import UnsavedEntries from '../../Components/UnsavedEntries';
 import { useProfiles } from '../../Context/ProfilesContext';
 import { useFortuneDate } from '../../Context/TodayContext';
 import { datesFrom, LAST_DATE } from '../../Engine/calendar/dates';
-import { briefDate, weekdayAndDate } from '../../Engine/calendar/dateWords';
+import { briefDate, monthName, weekdayAndDate } from '../../Engine/calendar/dateWords';
 import { dailyGlance } from '../../Engine/saju/readings/dailyGlance';
 import { bandOf, scorerFor } from '../../Engine/score/fortuneScore';
 import LogToday from './LogToday';
@@ -26,11 +27,12 @@ const SHORTCUTS = [
 
 // What the profile chip and the gear leave of the header, and a bold letter's width in it.
 const HEADER_TAKEN = 215;
-const LETTER_WIDTH = 13;
+const LETTER_WIDTH = 12;
 
 function titleFor(date, width) {
   const title = weekdayAndDate(date);
-  const fits = title.length * LETTER_WIDTH <= width - HEADER_TAKEN;
+  // Judged by the month's longest date, so that the style holds all month.
+  const fits = `Wed 30 ${monthName(date)}`.length * LETTER_WIDTH <= width - HEADER_TAKEN;
   return fits ? title : `${title.slice(0, 3)} ${briefDate(date)}`;
 }
 
@@ -60,6 +62,7 @@ export default function HomePage({ navigation }) {
       />
       <Deferred>
         <WeekAhead scores={week} onOpen={(date) => navigation.navigate('Daily', { date })} />
+        <UnsavedEntries />
         <LogToday
           profileId={profile.id}
           question={glance.question}

@@ -47,7 +47,7 @@ function Volume({ volume }) {
     <View style={layout.row}>
       <IconButton icon="volume-minus" label="Quieter" onPress={() => set(percent - 10)} />
       <Slider
-        aria-label="Volume"
+        accessibilityLabel="Volume"
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
@@ -102,6 +102,11 @@ export default function SoundsPanel() {
         />
       </View>
       {deadline !== null && <TimeLeft key={deadline} deadline={deadline} />}
+      {deadline !== null && phase === 'paused' && (
+        <AppText variant="note" centred>
+          The timer keeps running while the sound is paused.
+        </AppText>
+      )}
       {current && (
         <PillButton label="Stop" icon="stop" look="quiet" onPress={() => soundPlayer.stop()} />
       )}

@@ -1,4 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 import CheckRow from '../../Components/form/CheckRow';
 import Field from '../../Components/form/Field';
 import { ifReadable } from '../../Components/form/readable';
@@ -21,7 +22,8 @@ const TYPED_FIGURES = {
 
 function dateHint(values, today) {
   const date = ifReadable(() => readBirthDate(values, today));
-  if (values.calendar === 'solar') return date ? longDate(date.birthDate) : 'Year, month, day.';
+  if (values.calendar === 'solar')
+    return date ? longDate(date.birthDate) : 'Year, month, day in the ordinary calendar.';
   return date
     ? `That is ${longDate(date.birthDate)}.`
     : 'Year, month, day in the Korean lunar calendar.';
@@ -51,6 +53,8 @@ export default function BirthFields() {
         placeholder="1992-06-18"
         hint={dateHint(values, today)}
         {...TYPED_FIGURES}
+        // Android's only keypad with a hyphen. It has no colon, so the time keeps the full keyboard.
+        {...(Platform.OS === 'android' && { keyboardType: 'numeric' })}
       />
       {values.calendar === 'lunar' && <Field name="leap" as={CheckRow} label="Leap month (윤달)" />}
       <Field

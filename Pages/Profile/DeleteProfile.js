@@ -19,7 +19,7 @@ const whatGoes = ({ entries, readings, meditations, unreadable }) =>
   );
 
 export default function DeleteProfile({ profile, onDeleted }) {
-  const { profiles, profile: active, deleteProfile } = useProfiles();
+  const { profiles, profile: active, appState, deleteProfile } = useProfiles();
   const [counts, setCounts] = useState(null);
   const isLast = profiles.length === 1;
 
@@ -28,7 +28,9 @@ export default function DeleteProfile({ profile, onDeleted }) {
 
   async function confirm() {
     setCounts(null);
-    if (await deleteProfile(profile.id, active.id)) onDeleted();
+    const isActive = profile.id === active.id;
+    const hasSteps = profile.id === profiles[0].id && appState.healthPermission === 'granted';
+    if (await deleteProfile(profile.id, { isActive, hasSteps })) onDeleted();
   }
 
   return (

@@ -16,6 +16,8 @@ import { colors } from '../../styles/tokens';
 import OffsetField from './OffsetField';
 import { formPlace, placeOffsets } from './profileForm';
 
+const SUGGESTIONS_HEIGHT = 160;
+
 function suggestionsFor(text, place) {
   if (!text.trim() || text === place?.label) return { places: [] };
   const { places } = ifReadable(() => searchPlaces(text)) ?? { places: [] };
@@ -64,6 +66,7 @@ export default function PlaceFields() {
         placeholder="Seoul, 부산, Los Angeles…"
         hint={!place && 'The town sets solar time and the offset its clocks kept.'}
         autoCorrect={false}
+        roomBelow={SUGGESTIONS_HEIGHT}
         onChange={matchTyped}
       />
       {place && (

@@ -35,11 +35,13 @@ export default function ProfilePage({ navigation, route }) {
   const [identity] = useState(() => existing ?? { id: randomUUID(), createdAt: timestamp() });
   const [isDone, setIsDone] = useState(false);
   const form = useCheckedForm(profileSchema, formValuesOf(existing), { today });
+  // Someone added only to be compared with does not take over the app.
+  const isCompanion = route.params?.isCompanion;
   const isFirst = route.name === 'FirstProfile';
 
   async function save(values) {
     if (!(await saveProfile({ ...identity, ...profileFieldsOf(values, today) }))) return;
-    if (!existing) await switchProfile(identity.id);
+    if (!existing && !isCompanion) await switchProfile(identity.id);
     setIsDone(true);
   }
 
@@ -74,7 +76,11 @@ export default function ProfilePage({ navigation, route }) {
         </Deferred>
       </Screen>
       {!isFirst && (
-        <LeaveGuard hasChanges={form.formState.isDirty} isDone={isDone} leave={goHome} />
+        <LeaveGuard
+          hasChanges={form.formState.isDirty}
+          isDone={isDone}
+          leave={isCompanion ? undefined : goHome}
+        />
       )}
     </FormProvider>
   );

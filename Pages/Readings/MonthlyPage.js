@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import AppText from '../../Components/AppText';
 import Panel from '../../Components/Panel';
 import StackScreen from '../../Components/StackScreen';
@@ -5,7 +6,7 @@ import WeekGrid from '../../Components/WeekGrid';
 import { dateParts } from '../../Engine/calendar/dates';
 import { dayAndMonth, fullDate, monthName, weekdayName } from '../../Engine/calendar/dateWords';
 import { bandOf } from '../../Engine/score/fortuneScore';
-import { colors } from '../../styles/tokens';
+import { colors, space } from '../../styles/tokens';
 import Headline from './Headline';
 import PeriodHeader from './PeriodHeader';
 import Sections from './Sections';
@@ -17,14 +18,15 @@ const BAND_LOOKS = {
   slower: { background: colors.navy, ink: colors.text },
 };
 
-function describeDay({ date, total }) {
+function describeDay({ date, total }, isEasiest) {
   const look = BAND_LOOKS[bandOf(total)];
   return {
     ...look,
-    label: `${weekdayName(date)}, ${monthName(date)} ${dateParts(date).day}: ${total} of 100`,
+    label: `${weekdayName(date)}, ${monthName(date)} ${dateParts(date).day}: ${total} of 100${isEasiest ? ', one of your easiest days' : ''}`,
     content: (
       <AppText variant="caption" color={look.ink} tight>
         {total}
+        {isEasiest && '★'}
       </AppText>
     ),
   };
@@ -49,14 +51,17 @@ export default function MonthlyPage({ navigation }) {
         <WeekGrid
           days={reading.days}
           today={today}
-          describe={describeDay}
+          describe={(day) => describeDay(day, reading.easyDays.includes(day))}
           onPress={(date) => navigation.navigate('Daily', { date })}
         />
-        <AppText variant="caption" centred>
-          Each date with its score. Tap one to read it.
+        <AppText variant="caption" centred style={styles.key}>
+          Each date with its score: mint is bright, navy slower. ★ marks the days that suit your
+          chart best. Tap one to read it.
         </AppText>
       </Panel>
       <Sections sections={reading.sections} />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({ key: { paddingHorizontal: space.md } });

@@ -10,10 +10,10 @@ import { signed } from '../../Engine/text/phrases';
 import { colors, radius, space } from '../../styles/tokens';
 
 const TONE_COLORS = { easy: colors.mint, steady: colors.mintDim, slow: colors.outline };
-/** From −10 points to +10. */
-const barHeight = (points) => 6 + (points + 10) * 2.2;
+const POINT_HEIGHT = 3;
 
 export default function YearChart({ months, today, onOpen }) {
+  const depth = 1 + Math.max(1, ...months.map(({ points }) => -points)) * POINT_HEIGHT;
   return (
     <Panel slim>
       <AppText variant="caption" style={styles.title}>
@@ -30,7 +30,8 @@ export default function YearChart({ months, today, onOpen }) {
             onPress={() => onOpen(nearestCoveredDate(start.date))}
             style={[styles.month, start.date <= today && today <= lastDate && styles.now]}
             figure={signed(points)}
-            height={barHeight(points)}
+            height={points * POINT_HEIGHT}
+            depth={depth}
             color={TONE_COLORS[tone]}
           >
             <Hanja size={14}>{pillar.hanja}</Hanja>

@@ -8,7 +8,7 @@ import { fullDate } from '../../Engine/calendar/dateWords';
 import { ELEMENTS } from '../../Engine/saju/cycle';
 import { godOf } from '../../Engine/saju/gods';
 import { cycleOn } from '../../Engine/saju/luck';
-import { elementName, termName, termOf } from '../../Engine/saju/names';
+import { characterName, elementName, termName, termOf } from '../../Engine/saju/names';
 import { knownPositions } from '../../Engine/saju/pillars';
 import { structureReason } from '../../Engine/saju/readings/destinyLife';
 import { contactName } from '../../Engine/saju/readings/reasons';
@@ -36,7 +36,7 @@ function Pillars({ chart: { pillars, details, voidBranches, samjae } }) {
             key={position}
             name={termName('pillar', position)}
             value={`${pillars[position].hanja} ${pillars[position].hangul}`}
-            detail={`Hidden stems: ${stems.join(', ')}.\n${termName('stage', stage)} (${inKorean('stage', stage)})${isVoid ? ', and void' : ''}.`}
+            detail={`Hidden stems: ${stems.join(', ')}.\n${termName('stage', stage)} (${termOf('stage', stage).hangul})${isVoid ? ', and void' : ''}.`}
             terms={[
               ['concept', 'hiddenStems'],
               ['concept', 'lifeStages'],
@@ -45,8 +45,16 @@ function Pillars({ chart: { pillars, details, voidBranches, samjae } }) {
           />
         );
       })}
-      <TermFact name="Void" value={hanjaList(voidBranches)} />
-      <TermFact name="Three Careful Years" value={hanjaList(samjae)} />
+      <TermFact
+        name="Void"
+        value={hanjaList(voidBranches)}
+        detail="The two branches that sit more lightly in your life."
+      />
+      <TermFact
+        name="Three Careful Years"
+        value={hanjaList(samjae)}
+        detail={`By custom, ${listed(samjae.map(characterName))} years are for upkeep.`}
+      />
     </Panel>
   );
 }

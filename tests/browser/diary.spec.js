@@ -161,6 +161,26 @@ test('words typed before the app is closed come back, unless they were discarded
   await expect(app.field('Journal')).toHaveValue('');
 });
 
+test('words left unsaved overnight are offered the next day', async ({ app, page }) => {
+  await startEntry(app, 'Fell asleep');
+  await page.clock.runFor(1000);
+  await page.clock.setSystemTime('2027-01-07T08:00:00+09:00');
+  await page.reload();
+  await app.tap('Unsaved entry, 6 January 2027', 'Save');
+  await expect(app.button(WRITE)).toBeVisible();
+  await expect(app.button(/^Unsaved entry/)).toHaveCount(0);
+  expect(await app.read(JANUARY)).toMatchObject([{ date: '2027-01-06', text: 'Fell asleep' }]);
+});
+
+test('a draft that cannot be read is not written over', async ({ app, page }) => {
+  const key = 'draft:seoul-1992:2027-01-06';
+  await startEntry(app, 'New words', { stored: { ...storedValues(), [key]: '{"ver' } });
+  await page.clock.runFor(1000);
+  await app.tap('Back', 'Discard');
+  await expect(app.button(/^Unsaved entry/)).toBeVisible();
+  expect(await page.evaluate((name) => localStorage[name], key)).toBe('{"ver');
+});
+
 test('an entry begun before midnight is filed under its own day', async ({ app, page }) => {
   await startEntry(app, 'Late', { time: '2027-01-31T23:58:00+09:00' });
   await page.clock.runFor('03:00');

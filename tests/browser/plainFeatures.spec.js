@@ -152,11 +152,19 @@ test('compatibility offers only other profiles, with one score and two texts', a
   await expect(sheet.getByRole('img')).toHaveAccessibleName('Compatibility: 75 of 100');
 });
 
-test('with one profile, compatibility offers to add another', async ({ app }) => {
+test('with one profile, compatibility offers to add another, and then compares', async ({
+  app,
+}) => {
   await app.open({ stored: storedValues() });
   await app.tab('Fortune');
   await app.tap(/^Compatibility/, 'Add a profile');
-  await expect(app.heading('Create profile')).toBeVisible();
+  await app.field('Name').fill('Noon');
+  await app.tap('Male');
+  await app.field('Birth date').fill('1990-07-04');
+  await app.field('Birthplace').fill('Los Angeles');
+  await app.tap('Save');
+  await expect(app.text('Morning is Yin Wood and Noon is Yang Metal: they combine.')).toBeVisible();
+  expect((await app.read('appState')).activeProfileId).toBe(SEOUL_1992.id);
 });
 
 test('the quiz saves its result to the profile', async ({ app }) => {

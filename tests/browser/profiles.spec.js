@@ -191,7 +191,13 @@ test('deleting a profile counts and removes its records, and the last one stays'
     entryOn('2027-01-01'),
     entryOn('2027-01-02', { profileId: LOS_ANGELES_1990.id }),
   ];
-  await app.open({ stored: storedValues({ profiles: [SEOUL_1992, LOS_ANGELES_1990], entries }) });
+  await app.open({
+    stored: storedValues({
+      profiles: [SEOUL_1992, LOS_ANGELES_1990],
+      entries,
+      healthPermission: 'granted',
+    }),
+  });
   await app.tap('Settings', /^Morning,/, 'Delete profile');
   await expect(
     app.text(/2 diary entries, 0 tarot readings and 0 meditation sessions/),
@@ -199,7 +205,10 @@ test('deleting a profile counts and removes its records, and the last one stays'
   await app.tap('Delete', 'Evening, switch profile', 'Edit this profile');
   await expect(app.button('Delete profile')).toBeDisabled();
   expect(await app.keys()).toEqual(['appState', 'diary:los-angeles-1990:2027-01', 'profiles']);
-  expect((await app.read('appState')).activeProfileId).toBe(LOS_ANGELES_1990.id);
+  expect(await app.read('appState')).toMatchObject({
+    activeProfileId: LOS_ANGELES_1990.id,
+    healthPermission: 'unasked',
+  });
 });
 
 test('profiles from a newer version are left untouched', async ({ app, page }) => {

@@ -245,6 +245,12 @@ describe('strength and the helpful element', () => {
     expect(elementRoles(pillars, elementBalance(pillars), strength).helpful.element).toBe(helpful);
   });
 
+  test('when summer heat makes Water helpful, the Earth that banks it is adverse', () => {
+    const pillars = pillarsOf('戊辰 己未 丙子 甲午');
+    const { roles } = elementRoles(pillars, elementBalance(pillars), dayMasterStrength(pillars));
+    expect(roles).toMatchObject({ water: 'helpful', earth: 'adverse' });
+  });
+
   test('a score beside the edge of a level is borderline', () => {
     // The month and the day branch make 55, where strong begins.
     expect(dayMasterStrength(pillarsOf('庚申 己卯 甲寅 庚午'))).toMatchObject({

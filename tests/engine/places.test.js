@@ -101,6 +101,11 @@ test('a slip offers the nearby spelling', () => {
   ).toEqual(['Seoul', 'Los Angeles', 'Chicago']);
 });
 
+test('a province offers its largest towns', () => {
+  const regions = ['Gangwon', '강원도'].flatMap(nearbySpellings).map(({ region }) => region);
+  expect(regions).toEqual(Array(6).fill('Gangwon-do'));
+});
+
 test('text is never a pattern, and too much of it is refused', () => {
   expect(['', '.*', '(', '|', '🙂', '\\'].flatMap(findPlaces)).toEqual([]);
   expect(() => findPlaces('a'.repeat(101))).toThrow(/at most 100/);

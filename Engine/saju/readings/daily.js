@@ -6,7 +6,7 @@ import people from '../../../Content/saju/daily/people.json';
 import themes from '../../../Content/saju/daily/themes.json';
 import undertones from '../../../Content/saju/daily/undertones.json';
 import work from '../../../Content/saju/daily/work.json';
-import { sentences } from '../../text/phrases';
+import { paragraphs, sentences } from '../../text/phrases';
 
 import { isChildOn } from './ages';
 import { bestHours, breathingFor, colourFor } from './dailyGuide';
@@ -36,9 +36,9 @@ export function dailyReading(chart, profile, date) {
       {
         id: 'theme',
         title: 'The day’s theme',
-        text: sentences(
-          pick((step) => themes[step.stemGod][step.tone]),
+        text: paragraphs(
           glance.scoreNote,
+          pick((step) => themes[step.stemGod][step.tone]),
         ),
         why: sentences(godReason(chart, pillar.stem), toneReason(chart, today, 'day')),
       },

@@ -1,12 +1,12 @@
 // The Daily reading's small suggestions: best hours, a colour and a breathing pattern.
 import colours from '../../../Content/saju/daily/colours.json';
 import { timeOfMinutes } from '../../calendar/dates';
-import { listed } from '../../text/phrases';
+
 import { CONTACT_LEANS, kindsBetween } from '../contacts';
 import { BRANCHES } from '../cycle';
-import { elementName, termName } from '../names';
+import { characterName, elementName, termName } from '../names';
 import { rolePoints } from '../roles';
-import { rolePhrase, tonePhrase, withElement } from './reasons';
+import { rolePhrase, tonePhrase } from './reasons';
 import { variantAt } from './rotation';
 
 /** 辰 to 亥: 07:00 to 23:00. */
@@ -24,8 +24,8 @@ export function bestHours(chart, { branch: dayBranch }) {
     .sort((a, b) => a.index - b.index);
   const reasons = best.map(
     (branch) =>
-      `${withElement(branch)} is ${rolePhrase(chart, branch.element)}` +
-      (joins(branch) ? ` that joins the day’s ${dayBranch.hanja}` : ''),
+      `The hours of the ${characterName(branch)} ${branch.hanja} are ${elementName(branch.element)}, ${rolePhrase(chart, branch.element)}` +
+      (joins(branch) ? `, and combine with the day’s ${dayBranch.hanja}.` : '.'),
   );
   const [first, second] = best.map(({ index }) => ({
     from: timeOfMinutes((index * 2 - 1) * 60),
@@ -33,7 +33,7 @@ export function bestHours(chart, { branch: dayBranch }) {
   }));
   return {
     spans: first.to === second.from ? [{ from: first.from, to: second.to }] : [first, second],
-    why: `${listed(reasons)}.`,
+    why: reasons.join(' '),
   };
 }
 

@@ -32,7 +32,7 @@ function daysSection(easyDays, slowerDays) {
     id: 'days',
     title: 'Days to note',
     text: paragraphs(
-      `Your three easiest days are ${dates(easyDays)}. If you can choose the date for something that matters, choose one of these.`,
+      `The three days that suit your chart best are ${dates(easyDays)}. If you can choose the date for something that matters, choose one of these.`,
       `Three slower days are ${dates(slowerDays)}. Leave some room in them.`,
     ),
     why: `The best scores among days whose pillars help you (${facts(easyDays)}), and the lowest among those that cost you (${facts(slowerDays)}).`,

@@ -34,7 +34,7 @@ export function strengthReason({ dayMaster, pillars, strength }) {
 export function helpfulReason({ dayMaster, pillars, helpful }) {
   const [group, burden, relief] = IMBALANCES[helpful.imbalance];
   const { element, remedy, climate } = helpful;
-  const season = climate?.key === 'hot' ? 'midsummer' : 'midwinter';
+  const season = climate?.key === 'hot' ? 'hot' : 'cold';
   return sentences(
     `${elementName(elementOfGroup(dayMaster, group))} ${burden}, and ${elementName(remedy)} ${relief}.`,
     climate &&
