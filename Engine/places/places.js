@@ -129,12 +129,15 @@ export function searchPlaces(text) {
 export const findPlaces = (text) => searchPlaces(text).places;
 
 function largestTownsIn(areaKey) {
-  const isArea = (line) => line.includes(`|${areaKey}|`);
-  if (!table.regions.some(isArea) && !Object.values(table.countries).some(isArea)) return [];
+  const isNamed = (line) => line.includes(`|${areaKey}|`);
+  // A region's line starts with its country's code.
+  const isInArea = table.regions.map(
+    (line) => isNamed(line) || isNamed(table.countries[line.slice(0, 2)]),
+  );
+  if (!isInArea.includes(true)) return [];
   const towns = [];
   for (let index = 0; index < table.rows.length && towns.length < MAX_SUGGESTIONS; index++) {
-    const { areaKeys, place } = rowAt(index);
-    if (isArea(areaKeys)) towns.push(place);
+    if (isInArea[table.rows[index].split(';', 2)[1]]) towns.push(rowAt(index).place);
   }
   return towns;
 }

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { LOS_ANGELES_1990 } from '../support/births';
 import { expect, test } from '../support/browserApp';
 import { enlargeText, layoutFaults } from '../support/layoutFaults';
@@ -38,6 +39,22 @@ async function faultsOnTour(app, stored, inspect) {
   return faults;
 }
 
+/** Android's font, so that text measures the same whatever fonts this machine has. */
+async function measureInRoboto(page) {
+  const faces = [400, 500, 700].map((weight) => [
+    weight,
+    [
+      ...readFileSync(
+        require.resolve(`@fontsource/roboto/files/roboto-latin-${weight}-normal.woff2`),
+      ),
+    ],
+  ]);
+  await page.addInitScript((all) => {
+    for (const [weight, bytes] of all)
+      document.fonts.add(new FontFace('Roboto', new Uint8Array(bytes), { weight }));
+  }, faces);
+}
+
 const LAYOUTS = [
   ['320×568, full', { width: 320, height: 568 }, FULL, false],
   ['390×844, empty', { width: 390, height: 844 }, EMPTY, false],
@@ -48,6 +65,7 @@ const LAYOUTS = [
 for (const [name, viewport, stored, isEnlarged] of LAYOUTS) {
   test(`nothing clips and every control fits a thumb at ${name}`, async ({ app, page }) => {
     await page.setViewportSize(viewport);
+    await measureInRoboto(page);
     const faults = await faultsOnTour(app, stored, async () => {
       if (isEnlarged) await page.evaluate(enlargeText);
       return page.evaluate(layoutFaults);

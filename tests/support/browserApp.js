@@ -4,7 +4,7 @@ import { test as base, expect } from '@playwright/test';
 export const MORNING = '2027-01-06T09:00:00+09:00';
 
 /** The app in a page, driven by the names that a person or a screen reader would use. */
-export function drive(page) {
+function drive(page) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
   return {
     page,
