@@ -1,6 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { timestamp } from '../Device/clock';
-
 import { sajuChart } from '../Engine/saju/chart';
 import { changeAppState, FIRST_APP_STATE, loadAppState } from '../Storage/appStateStore';
 import { eraseAll } from '../Storage/eraseAll';

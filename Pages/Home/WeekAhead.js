@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../Components/AppText';
 import BarButton from '../../Components/BarButton';
 import Panel from '../../Components/Panel';
-
 import { weekdayAndDate, weekdayName } from '../../Engine/calendar/dateWords';
 import { colors, layout, space } from '../../styles/tokens';
 

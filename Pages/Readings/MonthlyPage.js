@@ -22,7 +22,7 @@ function describeDay({ date, total }, isEasiest) {
   const look = BAND_LOOKS[bandOf(total)];
   return {
     ...look,
-    label: `${weekdayName(date)}, ${monthName(date)} ${dateParts(date).day}: ${total} of 100${isEasiest ? ', one of your easiest days' : ''}`,
+    label: `${weekdayName(date)}, ${monthName(date)} ${dateParts(date).day}: ${total} of 100${isEasiest ? ', one of three easy days' : ''}`,
     content: (
       <AppText variant="caption" color={look.ink} tight>
         {total}
@@ -55,8 +55,8 @@ export default function MonthlyPage({ navigation }) {
           onPress={(date) => navigation.navigate('Daily', { date })}
         />
         <AppText variant="caption" centred style={styles.key}>
-          Each date with its score: mint is bright, navy slower. ★ marks the days that suit your
-          chart best. Tap one to read it.
+          Each date with its score: mint is bright, navy slower. ★ marks three easy days, when score
+          and chart agree. Tap one to read it.
         </AppText>
       </Panel>
       <Sections sections={reading.sections} />

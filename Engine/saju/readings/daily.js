@@ -7,7 +7,6 @@ import themes from '../../../Content/saju/daily/themes.json';
 import undertones from '../../../Content/saju/daily/undertones.json';
 import work from '../../../Content/saju/daily/work.json';
 import { paragraphs, sentences } from '../../text/phrases';
-
 import { isChildOn } from './ages';
 import { bestHours, breathingFor, colourFor } from './dailyGuide';
 import { dailyGlance } from './dailyGlance';

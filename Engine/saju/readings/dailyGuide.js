@@ -1,7 +1,6 @@
 // The Daily reading's small suggestions: best hours, a colour and a breathing pattern.
 import colours from '../../../Content/saju/daily/colours.json';
 import { timeOfMinutes } from '../../calendar/dates';
-
 import { CONTACT_LEANS, kindsBetween } from '../contacts';
 import { BRANCHES } from '../cycle';
 import { characterName, elementName, termName } from '../names';

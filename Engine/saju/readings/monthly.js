@@ -9,7 +9,6 @@ import { scorerFor } from '../../score/fortuneScore';
 import { listed, paragraphs, sentences } from '../../text/phrases';
 import { pillarOfYear } from '../cycle';
 import { influenceOf } from '../influence';
-
 import { isChildOn } from './ages';
 import { adviceReason, areaReason, godReason, tonePhrase, toneReason } from './reasons';
 import { chartOffset, variantAt } from './rotation';
@@ -32,7 +31,7 @@ function daysSection(easyDays, slowerDays) {
     id: 'days',
     title: 'Days to note',
     text: paragraphs(
-      `The three days that suit your chart best are ${dates(easyDays)}. If you can choose the date for something that matters, choose one of these.`,
+      `Three easy days, when a good score and your chart agree, are ${dates(easyDays)}. If you can choose the date for something that matters, choose one of these.`,
       `Three slower days are ${dates(slowerDays)}. Leave some room in them.`,
     ),
     why: `The best scores among days whose pillars help you (${facts(easyDays)}), and the lowest among those that cost you (${facts(slowerDays)}).`,
