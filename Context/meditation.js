@@ -9,7 +9,7 @@ import { useStored } from './useStored';
 
 /** A session with no `soundId` is a breathing one. Under a second, nothing happened. */
 export async function saveSession({
-  id = randomUUID(),
+  id,
   profileId,
   soundId = null,
   pattern = null,

@@ -49,7 +49,6 @@ export function monthlyStore(type, recordSchema) {
       const key = prefixOf(profileId) + monthOf(date);
       const records = change(await read(key));
       await (records.length > 0 ? writeRecord(key, schema, records) : removeRecords([key]));
-      return records;
     });
 
   return { prefixOf, loadMonth, storedMonths, loadRecent, findLatest, changeMonth };

@@ -55,3 +55,8 @@ export const fourPillars = (profile) => pillarsAt(profile, birthInstant(profile)
 const WITHOUT_HOUR = POSITIONS.slice(0, 3);
 
 export const knownPositions = (pillars) => (pillars.hour ? POSITIONS : WITHOUT_HOUR);
+
+/** The stems and branches in view, each once, from the year to the hour. */
+export const charactersOf = (pillars) => [
+  ...new Set(knownPositions(pillars).flatMap((at) => [pillars[at].stem, pillars[at].branch])),
+];

@@ -1,9 +1,6 @@
 import sunAndMoon from '../../Content/tables/sunAndMoon.json';
 import { DAY_SEC } from '../calendar/dates';
-import { wrap } from '../wrap';
-
-/** The shorter way from one longitude to another, from −180° to 180°. */
-export const turnBetween = (from, to) => wrap(to - from + 180, 360) - 180;
+import { turnBetween, wrap } from '../wrap';
 
 /** 0 is Aries. */
 export const signOf = (longitude) => Math.floor(longitude / 30);

@@ -1,6 +1,6 @@
 // The sky as seen from a place. Instants are UTC seconds since 1970; angles are degrees.
 import { DAY_SEC } from '../calendar/dates';
-import { wrap } from '../wrap';
+import { turnBetween, wrap } from '../wrap';
 
 const RADIANS = Math.PI / 180;
 const sin = (degrees) => Math.sin(degrees * RADIANS);
@@ -17,7 +17,7 @@ export function equationOfTimeSec(instant) {
   const anomaly = 357.528 + 0.9856003 * days;
   const longitude = meanLongitude + 1.915 * sin(anomaly) + 0.02 * sin(2 * anomaly);
   const rightAscension = angleOf(cos(obliquity(days)) * sin(longitude), cos(longitude));
-  return (wrap(meanLongitude - rightAscension + 180, 360) - 180) * 240;
+  return turnBetween(rightAscension, meanLongitude) * 240;
 }
 
 /** The longitude of the ecliptic's point on the eastern horizon. */

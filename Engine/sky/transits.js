@@ -1,6 +1,6 @@
 import { birthInstant } from '../calendar/birthMoment';
+import { turnBetween } from '../wrap';
 import { bodyLongitude } from './bodies';
-import { turnBetween } from './ephemeris';
 
 /** Strongest first. */
 const ASPECTS = [

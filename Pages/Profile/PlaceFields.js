@@ -14,7 +14,7 @@ import { offsetName } from '../../Engine/calendar/dateWords';
 import { nearbySpellings, searchPlaces } from '../../Engine/places/places';
 import { colors } from '../../styles/tokens';
 import OffsetField from './OffsetField';
-import { formPlace, placeOffsets } from './profileForm';
+import { formPlace, placeOffsets, settledOffset } from './profileForm';
 
 const SUGGESTIONS_HEIGHT = 160;
 
@@ -110,9 +110,7 @@ export default function PlaceFields() {
         name="chosenOffset"
         as={OffsetField}
         hasPlace={Boolean(place)}
-        automatic={
-          offsets.length > 1 ? offsets.find((one) => one === values.repeatedOffset) : offsets[0]
-        }
+        automatic={settledOffset(offsets, values)}
       />
     </Panel>
   );

@@ -34,7 +34,8 @@ export default function ProfilePage({ navigation, route }) {
   // Fixed when the form opens, so that a double tap or a retry cannot make two profiles.
   const [identity] = useState(() => existing ?? { id: randomUUID(), createdAt: timestamp() });
   const [isDone, setIsDone] = useState(false);
-  const form = useCheckedForm(profileSchema, formValuesOf(existing), { today });
+  const [firstValues] = useState(() => formValuesOf(existing));
+  const form = useCheckedForm(profileSchema, firstValues, { today });
   // Someone added only to be compared with does not take over the app.
   const isCompanion = route.params?.isCompanion;
   const isFirst = route.name === 'FirstProfile';

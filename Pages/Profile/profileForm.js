@@ -77,11 +77,12 @@ export function placeOffsets(values, today) {
   return isComplete ? birthOffsets(values.place, date.birthDate, time) : [];
 }
 
-function readOffset(values, today) {
-  if (values.chosenOffset !== null) return values.chosenOffset;
-  const offsets = placeOffsets(values, today);
-  return offsets.length === 1 ? offsets[0] : offsets.find((one) => one === values.repeatedOffset);
-}
+/** Of a place's offsets, the only one, or the one picked for a repeated hour. */
+export const settledOffset = (offsets, { repeatedOffset }) =>
+  offsets.length === 1 ? offsets[0] : offsets.find((one) => one === repeatedOffset);
+
+const readOffset = (values, today) =>
+  values.chosenOffset ?? settledOffset(placeOffsets(values, today), values);
 
 function checkPlace({ placeText, place, chosenOffset }) {
   if (place) return;

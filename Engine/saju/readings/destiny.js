@@ -4,8 +4,8 @@ import seasons from '../../../Content/saju/destiny/seasons.json';
 import strengthTexts from '../../../Content/saju/destiny/strength.json';
 import { listed, paragraphs, sentences } from '../../text/phrases';
 import { elementsByShare } from '../balance';
-import { characterName, elementName, godName, pillarName } from '../names';
-import { knownPositions } from '../pillars';
+import { characterName, elementName, godName, listedHanja, pillarName } from '../names';
+import { charactersOf, knownPositions } from '../pillars';
 import { closeCalls } from '../workings';
 import { cycleTexts } from './cycleTexts';
 import { lifeStagesSection, loveSection, starsSection, workSection } from './destinyLife';
@@ -17,14 +17,11 @@ const THIN_SHARE = 10;
 function balanceSection({ dayMaster, pillars, balance }) {
   const ranked = elementsByShare(balance);
   const [fullest, thinnest] = [ranked[0], ranked.at(-1)];
-  const characters = knownPositions(pillars).flatMap((at) => [
-    pillars[at].stem,
-    pillars[at].branch,
-  ]);
+
   const share = (element) => {
-    const shown = [...new Set(characters)].filter((one) => one.element === element);
+    const shown = charactersOf(pillars).filter((one) => one.element === element);
     const hidden = balance[element] ? 'in hidden stems only' : 'absent';
-    const source = shown.length ? `from ${listed(shown.map(({ hanja }) => hanja))}` : hidden;
+    const source = shown.length ? `from ${listedHanja(shown)}` : hidden;
     return `${elementName(element)} is ${balance[element]}%, ${source}.`;
   };
   return {

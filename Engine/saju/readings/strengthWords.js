@@ -1,7 +1,7 @@
 // Strength and the helpful element in words, for the Destiny reading and the chart's detail.
-import { listed, sentences } from '../../text/phrases';
+import { sentences } from '../../text/phrases';
 import { elementOfGroup } from '../gods';
-import { elementName, termName } from '../names';
+import { elementName, listedHanja, termName } from '../names';
 import { STRENGTH } from '../weights';
 
 const IMBALANCES = {
@@ -14,7 +14,6 @@ const IMBALANCES = {
 };
 
 const levelWord = (level) => termName('strength', level).toLowerCase();
-const hanjaOf = (characters) => listed([...new Set(characters)].map(({ hanja }) => hanja));
 
 export function strengthReason({ dayMaster, pillars, strength }) {
   const { backers, inSeason, score, level, isApproximate } = strength;
@@ -23,10 +22,10 @@ export function strengthReason({ dayMaster, pillars, strength }) {
     ? `the month ${month} backs it`
     : `the month ${month} ${backers.season.length ? 'gives it only a small root' : 'does not back it'}`;
   const roots = backers.roots.length
-    ? `it draws on ${hanjaOf(backers.roots)} below`
+    ? `it draws on ${listedHanja(backers.roots)} below`
     : 'no other branch roots it';
   const allies = backers.allies.length
-    ? `${hanjaOf(backers.allies)} can help from the stems`
+    ? `${listedHanja(backers.allies)} can help from the stems`
     : 'it has no ally in the stems';
   return `Your day master ${dayMaster.hanja} is ${levelWord(level)} (${isApproximate ? 'about ' : ''}${score} of 100): ${season}, ${roots}, and ${allies}.`;
 }

@@ -3,8 +3,8 @@ import { listed, paragraphs, sentences } from '../../text/phrases';
 import { pillarOfYear } from '../cycle';
 import { elementOfGroup, godOf, groupOf } from '../gods';
 import { cycleOn } from '../luck';
-import { elementName, termName } from '../names';
-import { knownPositions } from '../pillars';
+import { elementName, listedHanja, termName } from '../names';
+import { charactersOf } from '../pillars';
 import { pillarPoints } from '../roles';
 import { broadLevel } from '../strength';
 import { ROLE_POINTS } from '../weights';
@@ -15,15 +15,13 @@ const YEARS_AHEAD = 12;
 
 function earningSection(chart, wealthElement) {
   const { dayMaster, pillars } = chart;
-  const characters = [
-    ...new Set(knownPositions(pillars).flatMap((at) => [pillars[at].stem, pillars[at].branch])),
-  ];
+  const characters = charactersOf(pillars);
   const ofGroup = (group) => characters.filter((one) => groupOf(dayMaster, one) === group);
   const gods = new Set(ofGroup('wealth').map((one) => godOf(dayMaster, one)));
   const kind = gods.size === 2 ? 'both' : ([...gods][0]?.replace('Wealth', '') ?? 'none');
   const shown = (group) => {
-    const found = ofGroup(group).map(({ hanja }) => hanja);
-    return `${termName('group', group)}: ${found.length ? listed(found) : 'none in view'}.`;
+    const found = ofGroup(group);
+    return `${termName('group', group)}: ${found.length ? listedHanja(found) : 'none in view'}.`;
   };
   return {
     id: 'money',
@@ -68,7 +66,7 @@ function timingSection(chart, wealthElement, date, thisYear) {
     why: sentences(
       `${elementName(wealthElement)}, the wealth of your ${chart.dayMaster.hanja}, is ${rolePhrase(chart, wealthElement)}.`,
       pillars.length > 0 &&
-        `${brought.join(' or ')} comes, and helps, with ${listed([...new Set(pillars)].map(({ hanja }) => hanja))}.`,
+        `${brought.join(' or ')} comes, and helps, with ${listedHanja(pillars)}.`,
     ),
   };
 }

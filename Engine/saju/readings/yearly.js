@@ -12,7 +12,7 @@ import { listed, paragraphs, sentences } from '../../text/phrases';
 import { groupOf } from '../gods';
 import { influenceOf, toneOf } from '../influence';
 import { cycleOn } from '../luck';
-import { elementName, termName } from '../names';
+import { elementName, listedHanja, termName } from '../names';
 import { pillarPoints } from '../roles';
 import { stageOf } from '../stages';
 import { starsOfBranch } from '../stars';
@@ -88,7 +88,7 @@ function starsSection(chart, { branch }) {
 function samjaeSection(chart, { pillar, tone }) {
   const stage = SAMJAE_STAGES[chart.samjae.indexOf(pillar.branch)];
   if (!stage) return null;
-  const years = listed(chart.samjae.map(({ hanja }) => hanja));
+  const years = listedHanja(chart.samjae);
   return {
     id: 'samjae',
     title: 'The Three Careful Years',
